@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'core',
+  testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+  transform: { '\\.ts$': '@swc/jest' },
+};

@@ -1,0 +1,17 @@
+export const EARTH_RADIUS_METERS = 6_371_008.8;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+/** Great-circle distance by the haversine formula. */
+export function calculateDistanceMeters(from: Coordinates, to: Coordinates): number {
+  const latitudeTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const longitudeTerm =
+    Math.cos(from.lat * RADIANS_PER_DEGREE) *
+    Math.cos(to.lat * RADIANS_PER_DEGREE) *
+    Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
+  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, Math.sqrt(latitudeTerm + longitudeTerm)));
+}

@@ -1,0 +1,47 @@
+import type { ComponentType } from 'react';
+import type {
+  Connectivity,
+  DateTimePickerProps,
+  Dialogs,
+  ExternalLinks,
+  KeyValueStorage,
+  LocationProvider,
+} from './device';
+import type { MapMarkerProps, MapPolylineProps, MapViewProps } from './map';
+import type {
+  FileStorage,
+  FileUploader,
+  ImageCompressor,
+  ImagePicker,
+  PhotoCache,
+  PhotoViewProps,
+} from './photos';
+
+export type * from './device';
+export type * from './map';
+export type * from './photos';
+
+/** Everything that the app needs from its platform. The entry point passes it to `App`. */
+export interface Adapters {
+  /** Without a trailing slash. */
+  apiBaseUrl: string;
+  createUuid: () => string;
+
+  MapView: ComponentType<MapViewProps>;
+  MapMarker: ComponentType<MapMarkerProps>;
+  MapPolyline: ComponentType<MapPolylineProps>;
+  PhotoView: ComponentType<PhotoViewProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+
+  connectivity: Connectivity;
+  dialogs: Dialogs;
+  externalLinks: ExternalLinks;
+  fileStorage: FileStorage;
+  fileUploader: FileUploader;
+  imageCompressor: ImageCompressor;
+  imagePicker: ImagePicker;
+  keyValueStorage: KeyValueStorage;
+  location: LocationProvider;
+  photoCache: PhotoCache;
+  secureStorage: KeyValueStorage;
+}

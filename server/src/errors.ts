@@ -1,0 +1,17 @@
+import type { ErrorCode } from '@wayside/core';
+
+/** An expected failure. The error middleware sends `code` and `message` to the client. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly retryAfterSeconds?: number,
+  ) {
+    super(message);
+  }
+}
+
+/** Also used for a resource that exists but that the caller may not see. */
+export function createNotFoundError(resourceType: string, id: string): ApiError {
+  return new ApiError('not_found', `${resourceType} ${id} was not found`);
+}
