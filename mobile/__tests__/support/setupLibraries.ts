@@ -1,0 +1,13 @@
+import { setUpTests } from 'react-native-reanimated';
+
+// These libraries ship their own replacements for their native modules.
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Metro loads the source too. The worklets Babel plugin cannot process the CommonJS build.
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
+
+setUpTests();
