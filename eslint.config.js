@@ -63,7 +63,7 @@ module.exports = defineConfig(
     rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect', '**.expect'] }] },
   },
   restrictImports(['core/**'], [matchWorkspaces(['server', 'mobile', 'dev', 'e2e', 'bench'])]),
-  restrictImports(['server/**'], [SERVER_BOUNDARY]),
+  restrictImports(['server/{src,scripts}/**'], [SERVER_BOUNDARY]),
   restrictImports(
     ['server/src/services/**'],
     [SERVER_BOUNDARY, matchLayers(['routes', 'middleware', 'jobs', 'cli'])],

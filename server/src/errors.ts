@@ -2,12 +2,17 @@ import type { ErrorCode } from '@wayside/core';
 
 /** An expected failure. The error middleware sends `code` and `message` to the client. */
 export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly retryAfterSeconds: number | undefined;
+
   constructor(
-    readonly code: ErrorCode,
+    code: ErrorCode,
     message: string,
-    readonly retryAfterSeconds?: number,
+    options: ErrorOptions & { retryAfterSeconds?: number } = {},
   ) {
-    super(message);
+    super(message, options);
+    this.code = code;
+    this.retryAfterSeconds = options.retryAfterSeconds;
   }
 }
 

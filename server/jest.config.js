@@ -1,0 +1,10 @@
+const ESM_PACKAGES = ['flatbush', 'flatqueue', 'geokdbush', 'kdbush', 'tinyqueue'];
+
+module.exports = {
+  displayName: 'server',
+  testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+  transform: { '\\.[jt]s$': '@swc/jest' },
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  globalSetup: '<rootDir>/__tests__/support/globalSetup.ts',
+  globalTeardown: '<rootDir>/__tests__/support/globalTeardown.ts',
+};

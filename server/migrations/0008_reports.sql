@@ -1,0 +1,42 @@
+CREATE TABLE reports (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  reporter_id uuid REFERENCES users ON DELETE SET NULL,
+  target_type text NOT NULL CHECK (target_type IN ('stand', 'photo', 'update')),
+  target_id uuid NOT NULL,
+  -- The reported stand, or the stand of the reported photo or update.
+  stand_id uuid NOT NULL REFERENCES stands ON DELETE CASCADE,
+  reason text NOT NULL
+    CHECK (reason IN ('incorrect', 'unsafe', 'private', 'duplicate', 'inappropriate')),
+  duplicate_of_id uuid REFERENCES stands ON DELETE SET NULL,
+  note text,
+  status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'resolved', 'dismissed')),
+  -- Lower values come first in the moderator queue.
+  priority integer GENERATED ALWAYS AS (
+    CASE WHEN reason IN ('private', 'unsafe') THEN 0 ELSE 1 END
+  ) STORED,
+  decided_at timestamptz(3),
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE UNIQUE INDEX reports_one_open_index ON reports (target_id, target_type, reporter_id)
+  WHERE status = 'open';
+CREATE INDEX reports_queue_index ON reports (priority, created_at, id) WHERE status = 'open';
+CREATE INDEX ON reports (reporter_id, created_at);
+CREATE INDEX ON reports (stand_id);
+
+ALTER TABLE reports ENABLE ROW LEVEL SECURITY;
+CREATE POLICY own_rows ON reports USING (reporter_id = get_current_user_id());
+GRANT SELECT,
+  INSERT (id, reporter_id, target_type, target_id, stand_id, reason, duplicate_of_id, note)
+  ON reports TO wayside_app;
+
+CREATE TABLE moderation_decisions (
+  id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+  moderator_id uuid REFERENCES users ON DELETE SET NULL,
+  subject_type text NOT NULL,
+  subject_id uuid NOT NULL,
+  action text NOT NULL,
+  reason text,
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE INDEX ON moderation_decisions (subject_id);
+CREATE INDEX ON moderation_decisions (moderator_id);

@@ -1,0 +1,40 @@
+CREATE TABLE check_ins (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  stand_id uuid NOT NULL REFERENCES stands ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  is_open boolean NOT NULL,
+  categories text[] NOT NULL DEFAULT '{}',
+  -- When the visitor checked in; earlier than created_at if it waited in the write queue.
+  effective_at timestamptz(3) NOT NULL DEFAULT now(),
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE INDEX ON check_ins (stand_id, effective_at);
+CREATE INDEX ON check_ins (user_id);
+
+-- check_in is the API's CheckIn, which omits the user.
+CREATE VIEW recent_check_ins AS
+  SELECT stand_id, effective_at, jsonb_build_object(
+    'isOpen', is_open, 'categories', categories, 'createdAt', format_timestamp(effective_at)
+  ) AS check_in
+  FROM check_ins WHERE effective_at > now() - interval '14 days';
+GRANT SELECT ON recent_check_ins TO wayside_app;
+
+CREATE FUNCTION refresh_latest_check_in() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  -- Locking first gives the UPDATE a snapshot that includes a concurrent check-in.
+  PERFORM FROM stands WHERE id IN (OLD.stand_id, NEW.stand_id) FOR NO KEY UPDATE;
+  UPDATE stands SET latest_check_in = (
+    SELECT check_in FROM recent_check_ins WHERE stand_id = stands.id
+    ORDER BY effective_at DESC LIMIT 1
+  )
+  WHERE id IN (OLD.stand_id, NEW.stand_id);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER refresh_latest_check_in AFTER INSERT OR UPDATE OR DELETE ON check_ins
+  FOR EACH ROW EXECUTE FUNCTION refresh_latest_check_in();
+
+ALTER TABLE check_ins ENABLE ROW LEVEL SECURITY;
+CREATE POLICY own_rows ON check_ins USING (user_id = get_current_user_id());
+GRANT SELECT, DELETE, INSERT (id, stand_id, user_id, is_open, categories, effective_at)
+  ON check_ins TO wayside_app;

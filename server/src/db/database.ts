@@ -1,0 +1,101 @@
+import { Pool, TypeOverrides, types } from 'pg';
+import type { Logger } from 'pino';
+import { createQueryable, type Queryable, throwDatabaseError } from './queryable';
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 5000;
+const REQUEST_STATEMENT_TIMEOUT_MS = 10_000;
+
+type Operation<Result> = (db: Queryable) => Promise<Result>;
+
+export interface Database {
+  /** The role `wayside_app` without a user: a guest's read in one round trip. */
+  guest: Queryable;
+  /** The role that owns the schema. It bypasses row-level security, so check rights first. */
+  privileged: Queryable;
+  /** Runs a transaction as `wayside_app` with `app.user_id` set to `userId`. */
+  runAsUser<Result>(userId: string, operation: Operation<Result>): Promise<Result>;
+  /** Runs a read as the user, or on `guest` when `userId` is undefined. */
+  readAsViewer<Result>(userId: string | undefined, operation: Operation<Result>): Promise<Result>;
+  /** Runs a transaction as the role that owns the schema. */
+  runPrivileged<Result>(operation: Operation<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+// Rows use the API's formats: `YYYY-MM-DD` for a date and ISO 8601 in UTC for a timestamp.
+const typeOverrides = new TypeOverrides();
+typeOverrides.setTypeParser(types.builtins.DATE, (value) => value);
+typeOverrides.setTypeParser(types.builtins.TIMESTAMPTZ, (value) => new Date(value).toISOString());
+typeOverrides.setTypeParser(types.builtins.INT8, Number);
+
+function createPool(databaseUrl: string, logger: Logger, settings: string[]): Pool {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    options: ['TimeZone=UTC', 'jit=off', ...settings].map((setting) => `-c ${setting}`).join(' '),
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types: typeOverrides,
+  });
+  // An 'error' event without a listener ends the process. The pool emits it for an idle client. A
+  // checked-out client emits it itself and also rejects its next query, which reports the failure.
+  pool.on('error', (error) => logger.warn({ err: error }, 'idle database connection failed'));
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
+
+async function runInTransaction<Result>(pool: Pool, operation: Operation<Result>): Promise<Result> {
+  const client = await pool.connect().catch(throwDatabaseError);
+  const db = createQueryable(client);
+  let isConnectionBroken = false;
+  try {
+    await db.executeStatement('BEGIN');
+    const result = await operation(db);
+    await db.executeStatement('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => {
+      isConnectionBroken = true;
+    });
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const privilegedPool = createPool(databaseUrl, logger, []);
+  const restrictedPool = createPool(databaseUrl, logger, [
+    'role=wayside_app',
+    `statement_timeout=${REQUEST_STATEMENT_TIMEOUT_MS}`,
+  ]);
+  const guest = createQueryable(restrictedPool);
+
+  function runAsUser<Result>(userId: string, operation: Operation<Result>): Promise<Result> {
+    return runInTransaction(restrictedPool, async (db) => {
+      await db.executeStatement(`SELECT set_config('app.user_id', $1, true)`, [userId]);
+      return operation(db);
+    });
+  }
+
+  return {
+    guest,
+    privileged: createQueryable(privilegedPool),
+    runAsUser,
+    readAsViewer: (userId, operation) => (userId ? runAsUser(userId, operation) : operation(guest)),
+    runPrivileged: (operation) => runInTransaction(privilegedPool, operation),
+    async close() {
+      await Promise.all([privilegedPool.end(), restrictedPool.end()]);
+    },
+  };
+}
+
+/** An `options` parameter in the URL, or a connection pooler, can discard the pool's role. */
+export async function assertRestrictedRole(database: Database): Promise<void> {
+  const { role } = await database.guest.queryRow<{ role: string }>('SELECT current_user AS role');
+  if (role !== 'wayside_app') {
+    throw new Error(
+      `requests would run as ${role} instead of wayside_app; DATABASE_URL must connect directly to PostgreSQL and have no options parameter`,
+    );
+  }
+}

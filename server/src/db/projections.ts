@@ -1,0 +1,49 @@
+// SQL expressions that build the API's JSON types. Each reads the table alias named in its comment.
+
+/** `GoodsItem` from `goods_items item`. */
+export const GOODS_ITEM_JSON = `json_build_object(
+  'id', item.id,
+  'name', item.name,
+  'category', item.category,
+  'inStock', item.in_stock,
+  'note', item.note,
+  'seasonStart', item.season_start,
+  'seasonEnd', item.season_end,
+  'stockUpdatedAt', format_timestamp(item.stock_updated_at),
+  'updatedAt', format_timestamp(item.updated_at)
+)`;
+
+/** `Photo` from `photos photo`. */
+export const PHOTO_JSON = `json_build_object(
+  'id', photo.id,
+  'standId', photo.stand_id,
+  'caption', photo.caption,
+  'width', photo.width,
+  'height', photo.height,
+  'url', '/photos/' || photo.id || '/image',
+  'thumbnailUrl', '/photos/' || photo.id || '/thumbnail',
+  'status', photo.status,
+  'heldAt', format_timestamp(photo.held_at),
+  'checkReason', photo.check_reason,
+  'authorName', (SELECT display_name FROM user_profiles WHERE id = photo.uploader_id),
+  'isAuthor', photo.uploader_id IS NOT DISTINCT FROM get_current_user_id(),
+  'createdAt', format_timestamp(photo.created_at)
+)`;
+
+/** `StandUpdate` from `stand_updates stand_update`. */
+export const STAND_UPDATE_JSON = `json_build_object(
+  'id', stand_update.id,
+  'standId', stand_update.stand_id,
+  'text', stand_update.text,
+  'photoId', (SELECT id FROM photos WHERE update_id = stand_update.id AND status <> 'rejected'),
+  'photo', (
+    SELECT ${PHOTO_JSON} FROM photos photo
+    WHERE photo.update_id = stand_update.id AND photo.status <> 'rejected'
+  ),
+  'status', stand_update.status,
+  'heldAt', format_timestamp(stand_update.held_at),
+  'checkReason', stand_update.check_reason,
+  'authorName', (SELECT display_name FROM user_profiles WHERE id = stand_update.author_id),
+  'isAuthor', stand_update.author_id IS NOT DISTINCT FROM get_current_user_id(),
+  'createdAt', format_timestamp(stand_update.effective_at)
+)`;
