@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+import type { Adapters } from '..';
+import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { getApiBaseUrl } from './apiBaseUrl';
+import { createConnectivity } from './connectivity';
+import { dialogs } from './dialogs';
+import { externalLinks } from './externalLinks';
+import { fileStorage } from './fileStorage';
+import { fileUploader } from './fileUploader';
+import { imageCompressor } from './imageCompressor';
+import { imagePicker } from './imagePicker';
+import { IosDateTimePicker } from './IosDateTimePicker';
+import { location } from './location';
+import { MapMarker } from './MapMarker';
+import { MapPolyline } from './MapPolyline';
+import { MapView } from './MapView';
+import { photoCache } from './photoCache';
+import { PhotoView } from './PhotoView';
+import { secureStorage } from './secureStorage';
+
+const apiBaseUrl = getApiBaseUrl();
+
+export const nativeAdapters: Adapters = {
+  apiBaseUrl,
+  createUuid: randomUUID,
+
+  MapView,
+  MapMarker,
+  MapPolyline,
+  PhotoView,
+  DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+
+  connectivity: createConnectivity(apiBaseUrl),
+  dialogs,
+  externalLinks,
+  fileStorage,
+  fileUploader,
+  imageCompressor,
+  imagePicker,
+  keyValueStorage: AsyncStorage,
+  location,
+  photoCache,
+  secureStorage,
+};
