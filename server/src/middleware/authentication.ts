@@ -4,13 +4,6 @@ import type { Database } from '../db/database';
 import { findSessionUser } from '../db/sessions';
 import { ApiError } from '../errors';
 
-declare module 'express-serve-static-core' {
-  interface Request {
-    /** Undefined for a guest. */
-    session?: Session;
-  }
-}
-
 const READ_METHODS = ['GET', 'HEAD'];
 
 /** Sets `request.session`. An invalid token is refused on public routes too. */

@@ -1,0 +1,7 @@
+import type { Router } from 'express';
+import type { Dependencies } from '../dependencies';
+
+export function registerModerationActionRoutes(
+  _router: Router,
+  _dependencies: Dependencies,
+): void {}
