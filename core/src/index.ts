@@ -17,6 +17,7 @@ export * from './rules/localTime';
 export * from './rules/openStatus';
 export * from './rules/ranges';
 export * from './rules/route';
+export * from './rules/routeOrder';
 export * from './rules/searchText';
 export * from './rules/season';
 export * from './schemas/accounts';
