@@ -1,0 +1,19 @@
+import { readFile } from 'node:fs/promises';
+import decodeHeic from 'heic-decode';
+import type { ImageSize } from './imageSize';
+
+/** Returns the upright size without decoding pixels, or null when the file is corrupt. */
+export async function readHeicSize(filePath: string): Promise<ImageSize | null> {
+  const buffer = await readFile(filePath);
+  const images = await decodeHeic.all({ buffer }).catch(() => null);
+  const image = images?.[0];
+  images?.dispose();
+  return image ? { width: image.width, height: image.height } : null;
+}
+
+/** Returns the upright RGBA pixels, or null when the file is corrupt. */
+export async function readHeicPixels(filePath: string): Promise<ArrayBufferLike | null> {
+  const buffer = await readFile(filePath);
+  const image = await decodeHeic({ buffer }).catch(() => null);
+  return image && image.data.buffer;
+}
