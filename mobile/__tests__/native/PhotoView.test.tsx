@@ -1,0 +1,32 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { PhotoView } from '../../src/adapters/native/PhotoView';
+
+jest.mock('expo-image', () => ({ Image: require('react-native').View }));
+
+const URI = 'https://api.wayside.example/photos/1/image';
+const HEADERS = { Authorization: 'Bearer token' };
+
+function renderPhoto(props = {}) {
+  render(<PhotoView uri={URI} contentFit="cover" accessibilityLabel="Tomatoes" {...props} />);
+  return screen.getByRole('image', { name: 'Tomatoes' });
+}
+
+it('caches a public photo', () => {
+  expect(renderPhoto()).toHaveProp('cachePolicy', 'memory-disk');
+});
+
+it('sends the headers of a non-public photo', () => {
+  expect(renderPhoto({ headers: HEADERS })).toHaveProp('source', { uri: URI, headers: HEADERS });
+});
+
+it('does not cache a non-public photo', () => {
+  expect(renderPhoto({ headers: HEADERS })).toHaveProp('cachePolicy', 'none');
+});
+
+it('reports a load failure', () => {
+  const onError = jest.fn();
+
+  fireEvent(renderPhoto({ onError }), 'error', { error: 'status 404' });
+
+  expect(onError).toHaveBeenCalledTimes(1);
+});
