@@ -5,7 +5,7 @@
 export const MARK_SIZE = 96;
 
 const TEAL = '#007E7E';
-const TURQUOISE = '#40E0D0';
+export const TURQUOISE = '#40E0D0';
 const WHITE = '#FFFFFF';
 
 /** Bottom layer first. Layers above the pin must not overlap: the monochrome icon cuts them out. */
@@ -37,7 +37,7 @@ export const MARK_LAYERS = [
     name: 'counter',
     fill: WHITE,
     pathData:
-      'M31.2 42 A1.45 1.45 0 0 1 34.1 42 V54 H61.9 V42 A1.45 1.45 0 0 1 64.8 42 V61 A3 3 0 0 1 61.8 64 H34.2 A3 3 0 0 1 31.2 61 Z',
+      'M31.2 39.3 A5.7 5.7 0 0 0 32.65 37.4 A5.6 5.6 0 0 0 34.1 39.3 V54 H61.9 V39.3 A5.6 5.6 0 0 0 63.35 37.4 A5.7 5.7 0 0 0 64.8 39.3 V61 A3 3 0 0 1 61.8 64 H34.2 A3 3 0 0 1 31.2 61 Z',
   },
   {
     name: 'produce',
