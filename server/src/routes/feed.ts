@@ -1,4 +1,13 @@
 import type { Router } from 'express';
+import { findFeedPage } from '../db/feed';
 import type { Dependencies } from '../dependencies';
+import { requireUser } from '../middleware/authentication';
+import { parsePageRequest } from './requestParsing';
 
-export function registerFeedRoutes(_router: Router, _dependencies: Dependencies): void {}
+export function registerFeedRoutes(router: Router, { database }: Dependencies): void {
+  router.get('/feed', async (request, response) => {
+    const userId = requireUser(request).id;
+    const page = parsePageRequest(request);
+    response.json(await database.runAsUser(userId, (db) => findFeedPage(db, page)));
+  });
+}

@@ -1,0 +1,48 @@
+import type { Page, StandSummary } from '@wayside/core';
+import { createPage, type PageRequest, type PageRow } from './pagination';
+import type { Queryable } from './queryable';
+
+/** Each name is both a table and a path. Row-level security limits the table to the current user. */
+export const STAND_LIST_NAMES = ['favorites', 'follows'] as const;
+export type StandListName = (typeof STAND_LIST_NAMES)[number];
+
+export async function insertListEntry(
+  db: Queryable,
+  listName: StandListName,
+  standId: string,
+): Promise<void> {
+  await db.executeStatement(
+    `INSERT INTO ${listName} (user_id, stand_id) VALUES (get_current_user_id(), $1)
+     ON CONFLICT DO NOTHING`,
+    [standId],
+  );
+}
+
+export async function deleteListEntry(
+  db: Queryable,
+  listName: StandListName,
+  standId: string,
+): Promise<void> {
+  await db.executeStatement(
+    `DELETE FROM ${listName}
+     WHERE stand_id IN ($1, (SELECT merged_into FROM merged_stands WHERE id = $1))`,
+    [standId],
+  );
+}
+
+/** Returns the list's approved stands, most recently added first. */
+export async function findStandsInList(
+  db: Queryable,
+  listName: StandListName,
+  { limit, cursor }: PageRequest,
+): Promise<Page<StandSummary>> {
+  const rows = await db.queryRows<PageRow<StandSummary>>(
+    `SELECT stand.summary AS item,
+       json_build_array(format_timestamp(entry.created_at), entry.stand_id) AS cursor
+     FROM ${listName} entry JOIN approved_stands stand ON stand.id = entry.stand_id
+     WHERE $2::timestamptz IS NULL OR (entry.created_at, entry.stand_id) < ($2, $3::uuid)
+     ORDER BY entry.created_at DESC, entry.stand_id DESC LIMIT $1`,
+    [limit + 1, cursor?.[0], cursor?.[1]],
+  );
+  return createPage(rows, limit);
+}

@@ -1,0 +1,11 @@
+import { deleteUser } from '../db/accountDeletion';
+import type { Database } from '../db/database';
+import { deleteSignInCode } from '../db/signInCodes';
+
+/** Returns false when no account has `email`. */
+export function deleteAccount(database: Database, email: string): Promise<boolean> {
+  return database.runPrivileged(async (db) => {
+    await deleteSignInCode(db, email);
+    return deleteUser(db, email);
+  });
+}
