@@ -40,3 +40,7 @@ export async function findSessionUser(db: Queryable, token: string): Promise<Use
   }
   return user;
 }
+
+export async function deleteSession(db: Queryable, token: string): Promise<void> {
+  await db.executeStatement('DELETE FROM sessions WHERE token_hash = $1', [hashToken(token)]);
+}
