@@ -3,6 +3,13 @@ import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 import type { MediaStorage } from './mediaStorage';
 
+function ignoreMissingFile(error: NodeJS.ErrnoException): null {
+  if (error.code !== 'ENOENT') {
+    throw error;
+  }
+  return null;
+}
+
 export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
   return {
     async writeFile(key, data) {
@@ -11,16 +18,7 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
       await writeFileAtomic(filePath, data);
     },
 
-    async readFile(key) {
-      try {
-        return await fs.readFile(path.join(mediaDirectory, key));
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
-          return null;
-        }
-        throw error;
-      }
-    },
+    readFile: (key) => fs.readFile(path.join(mediaDirectory, key)).catch(ignoreMissingFile),
 
     async deleteFile(key) {
       await fs.rm(path.join(mediaDirectory, key), { force: true });
@@ -29,8 +27,11 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
     async *listFiles() {
       await fs.mkdir(mediaDirectory, { recursive: true });
       for (const relativePath of await fs.readdir(mediaDirectory, { recursive: true })) {
-        const stats = await fs.stat(path.join(mediaDirectory, relativePath));
-        if (stats.isFile()) {
+        // An upload or a job can rename or delete a file after the directory was read.
+        const stats = await fs
+          .stat(path.join(mediaDirectory, relativePath))
+          .catch(ignoreMissingFile);
+        if (stats?.isFile()) {
           yield { key: relativePath.replaceAll(path.sep, '/'), modifiedAt: stats.mtime };
         }
       }
