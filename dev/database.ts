@@ -1,10 +1,12 @@
 import { userInfo } from 'node:os';
 import { Client, escapeIdentifier, type QueryResult } from 'pg';
+import { parseDatabaseUrl } from '../server/src/config';
 
 /** `DATABASE_URL`, or the local server. Its own database is used only to create and drop others. */
 function getServerUrl(): string {
   const username = encodeURIComponent(userInfo().username);
-  return process.env.DATABASE_URL || `postgres://${username}@127.0.0.1:5432/postgres`;
+  const defaultUrl = `postgres://${username}@127.0.0.1:5432/postgres`;
+  return parseDatabaseUrl({ DATABASE_URL: process.env.DATABASE_URL || defaultUrl });
 }
 
 export function getDatabaseUrl(databaseName: string): string {

@@ -34,7 +34,8 @@ export async function startPreviewServer(options: PreviewOptions): Promise<Previ
       server: {
         // Outside middleware mode, Vite exits the process on SIGTERM before the API has stopped.
         middlewareMode: true,
-        ws: options.watchesFiles && { server: httpServer },
+        // Needed without HMR too: Vite's client throws when it cannot connect.
+        ws: { server: httpServer },
         hmr: options.watchesFiles,
         watch: options.watchesFiles ? {} : null,
         proxy: {
