@@ -1,6 +1,7 @@
--- Euclidean distance between unit vectors increases with great-circle distance.
+-- Euclidean distance between unit vectors increases with great-circle distance. cosd(90 - x) stands
+-- for sind(x), whose result for an x such as 1e-320 makes a product raise an underflow error.
 CREATE FUNCTION convert_to_unit_vector(lat float8, lng float8) RETURNS cube LANGUAGE sql IMMUTABLE
-RETURN cube(ARRAY[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
+RETURN cube(ARRAY[cosd(lat) * cosd(lng), cosd(lat) * cosd(90 - lng), cosd(90 - lat)]);
 
 CREATE TABLE stands (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -40,6 +41,7 @@ CREATE TABLE stands (
   season_days int4multirange NOT NULL DEFAULT '{[0,366)}',
 
   -- Maintained by triggers on goods_items, check_ins and stands.
+  goods_names text[] NOT NULL DEFAULT '{}',
   sold_out_categories text[],
   latest_check_in jsonb,
   summary json NOT NULL,
@@ -51,8 +53,6 @@ CREATE TABLE stands (
   CHECK ((season_start IS NULL) = (season_end IS NULL)),
   CHECK ((status = 'merged') = (merged_into IS NOT NULL))
 );
-CREATE INDEX stands_nearest_index ON stands USING gist (location, unit_vector)
-  WHERE status = 'approved';
 CREATE INDEX stands_unlisted_location_index ON stands USING gist (location)
   WHERE status <> 'approved';
 CREATE INDEX ON stands (created_by, created_at) WHERE created_by IS NOT NULL;
@@ -63,10 +63,9 @@ CREATE INDEX stands_hidden_index ON stands (hidden_at, id) WHERE status = 'hidde
 
 -- Stores the API's StandSummary with the row, so that a list concatenates JSON instead of building it.
 CREATE FUNCTION set_stand_summary() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  NEW.summary = jsonb_build_object(
+DECLARE
+  fields jsonb = jsonb_build_object(
     'id', NEW.id,
-    'name', NEW.name,
     'lat', NEW.lat,
     'lng', NEW.lng,
     'categories', NEW.categories,
@@ -79,6 +78,9 @@ BEGIN
     'soldOutCategories', NEW.sold_out_categories,
     'latestCheckIn', NEW.latest_check_in
   ));
+BEGIN
+  -- jsonb prints a space after each separator. The name is the only value that can contain one.
+  NEW.summary = '{"name":' || to_json(NEW.name) || ',' || substr(replace(fields::text, ' ', ''), 2);
   RETURN NEW;
 END $$;
 CREATE TRIGGER set_stand_summary BEFORE INSERT OR UPDATE ON stands

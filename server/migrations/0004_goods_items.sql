@@ -15,21 +15,36 @@ CREATE TABLE goods_items (
 );
 CREATE INDEX ON goods_items (stand_id, created_at);
 
-CREATE FUNCTION refresh_sold_out_categories() RETURNS trigger
+-- Copies what lists and search need from a stand's items to its row, once per statement.
+CREATE FUNCTION refresh_stand_goods() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  stand_ids uuid[];
 BEGIN
+  IF TG_OP <> 'INSERT' THEN
+    stand_ids = ARRAY(SELECT DISTINCT stand_id FROM old_items);
+  END IF;
+  IF TG_OP <> 'DELETE' THEN
+    stand_ids = stand_ids || ARRAY(SELECT DISTINCT stand_id FROM new_items);
+  END IF;
+
   -- Locking first gives the UPDATE a snapshot that includes a concurrent change to another item.
-  PERFORM FROM stands WHERE id IN (OLD.stand_id, NEW.stand_id) FOR NO KEY UPDATE;
-  UPDATE stands SET sold_out_categories = nullif(ARRAY(
-    SELECT category FROM goods_items WHERE stand_id = stands.id
-    GROUP BY category HAVING NOT bool_or(in_stock) ORDER BY category
-  ), '{}')
-  WHERE id IN (OLD.stand_id, NEW.stand_id);
+  PERFORM FROM stands WHERE id = ANY (stand_ids) ORDER BY id FOR NO KEY UPDATE;
+  UPDATE stands SET
+    goods_names = ARRAY(SELECT name FROM goods_items WHERE stand_id = stands.id ORDER BY name),
+    sold_out_categories = nullif(ARRAY(
+      SELECT category FROM goods_items WHERE stand_id = stands.id
+      GROUP BY category HAVING NOT bool_or(in_stock) ORDER BY category
+    ), '{}')
+  WHERE id = ANY (stand_ids);
   RETURN NULL;
 END $$;
-CREATE TRIGGER refresh_sold_out_categories
-  AFTER INSERT OR DELETE OR UPDATE OF stand_id, category, in_stock ON goods_items
-  FOR EACH ROW EXECUTE FUNCTION refresh_sold_out_categories();
+CREATE TRIGGER refresh_stand_goods_after_insert AFTER INSERT ON goods_items
+  REFERENCING NEW TABLE AS new_items EXECUTE FUNCTION refresh_stand_goods();
+CREATE TRIGGER refresh_stand_goods_after_update AFTER UPDATE ON goods_items
+  REFERENCING OLD TABLE AS old_items NEW TABLE AS new_items EXECUTE FUNCTION refresh_stand_goods();
+CREATE TRIGGER refresh_stand_goods_after_delete AFTER DELETE ON goods_items
+  REFERENCING OLD TABLE AS old_items EXECUTE FUNCTION refresh_stand_goods();
 
 ALTER TABLE goods_items ENABLE ROW LEVEL SECURITY;
 CREATE POLICY select_visible ON goods_items FOR SELECT
