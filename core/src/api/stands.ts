@@ -82,3 +82,8 @@ export interface StandCluster extends Coordinates {
   /** An area that contains every stand of the cluster. */
   bbox: Bounds;
 }
+
+/** Response of `POST /stands/availability`. */
+export interface StandAvailability {
+  unlistedStandIds: string[];
+}

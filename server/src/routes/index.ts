@@ -17,6 +17,7 @@ import { registerPhotoRoutes } from './photos';
 import { registerPlanRoutes } from './plans';
 import { registerProfileRoutes } from './profile';
 import { registerReportRoutes } from './reports';
+import { registerStandAvailabilityRoutes } from './standAvailability';
 import { registerStandListRoutes } from './standLists';
 import { registerStandSearchRoutes } from './standSearch';
 import { registerStandRoutes } from './stands';
@@ -30,6 +31,7 @@ export function createRouter(dependencies: Dependencies): Router {
   const router = Router();
   registerStandSearchRoutes(router, dependencies);
   registerStandRoutes(router, dependencies);
+  registerStandAvailabilityRoutes(router, dependencies);
   registerGeocodingRoutes(router, dependencies);
   registerPhotoRoutes(router, dependencies);
   registerFeedRoutes(router, dependencies);

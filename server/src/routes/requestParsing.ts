@@ -4,6 +4,7 @@ import {
   DEFAULT_PAGE_SIZE,
   idSchema,
   MAX_PAGE_SIZE,
+  MAX_QUEUE_DELAY_SECONDS,
   QUEUE_DELAY_HEADER,
 } from '@wayside/core';
 import type { Request } from 'express';
@@ -14,7 +15,6 @@ import { requireUser } from '../middleware/authentication';
 import type { WriteContext } from '../services/writeContext';
 
 const MAX_QUOTED_LENGTH = 60;
-const MAX_QUEUE_DELAY_SECONDS = 10 * 365 * 24 * 60 * 60;
 
 function describeIssue(issue: v.GenericIssue, inputName: string): string {
   const name = v.getDotPath(issue) ?? inputName;
