@@ -1,10 +1,12 @@
 import type { Config } from '../config';
 import type { Database } from '../db/database';
+import { findUserEmail } from '../db/notifications';
+import { createUnsubscribeToken } from '../unsubscribeTokens';
 import type { Mailer } from './mailer';
 import type { PushService } from './pushService';
 
 export function createEmailPushService(
-  _config: Config,
+  config: Pick<Config, 'authSecret' | 'publicUrl'>,
   database: Database,
   mailer: Mailer,
 ): PushService {
@@ -13,13 +15,20 @@ export function createEmailPushService(
     register: () => Promise.resolve(),
 
     async send(userId, payload) {
-      const user = await database.privileged.queryOptionalRow<{ email: string }>(
-        'SELECT email FROM users WHERE id = $1',
-        [userId],
-      );
-      if (user) {
-        await mailer.sendMail({ to: user.email, subject: payload.title, text: payload.body });
+      const email = await findUserEmail(database.privileged, userId);
+      if (email === null) {
+        return;
       }
+      const token = createUnsubscribeToken(config.authSecret, userId);
+      const unsubscribeUrl = `${config.publicUrl}/unsubscribe?token=${token}`;
+      const text = [
+        payload.body,
+        '',
+        '--',
+        'You get this email because you follow this stand on Wayside.',
+        `Turn off these emails: ${unsubscribeUrl}`,
+      ].join('\n');
+      await mailer.sendMail({ to: email, subject: payload.title, text, unsubscribeUrl });
     },
   };
 }
