@@ -114,8 +114,7 @@ export function findRouteStands(
   return db.queryRows(
     `SELECT stand.id, stand.lat, stand.lng
      FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id)
-     LEFT JOIN merged_stands merged ON merged.id = requested.id
-     JOIN approved_stands stand ON stand.id = coalesce(merged.merged_into, requested.id)
+     JOIN approved_stands stand ON stand.id = get_surviving_stand_id(requested.id)
      GROUP BY stand.id, stand.lat, stand.lng ORDER BY min(requested.ordinality)`,
     [standIds],
   );

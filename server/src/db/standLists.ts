@@ -23,11 +23,9 @@ export async function deleteListEntry(
   listName: StandListName,
   standId: string,
 ): Promise<void> {
-  await db.executeStatement(
-    `DELETE FROM ${listName}
-     WHERE stand_id IN ($1, (SELECT merged_into FROM merged_stands WHERE id = $1))`,
-    [standId],
-  );
+  await db.executeStatement(`DELETE FROM ${listName} WHERE stand_id = get_surviving_stand_id($1)`, [
+    standId,
+  ]);
 }
 
 /** Returns the list's approved stands, most recently added first. */
