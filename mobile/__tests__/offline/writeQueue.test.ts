@@ -1,0 +1,212 @@
+import { REQUEST_TIMEOUT_MS } from '../../src/lib/apiClient';
+import { buildSession } from '../support/builders';
+import { buildErrorResponse, dropConnection, withholdResponse } from '../support/fakeApi';
+import {
+  advanceTime,
+  buildStandWrite,
+  setUpTestServices,
+  startTestServices,
+} from '../support/testServices';
+
+setUpTestServices();
+
+let app;
+
+beforeEach(async () => {
+  app = await startTestServices();
+});
+
+function getSentNames() {
+  return app.api.getRequests('POST /stands').map((request) => request.body.name);
+}
+
+function acceptStands() {
+  app.api.setResponse('POST /stands', ({ body }) => body);
+}
+
+test('removes a write after a 2xx response with its resource', async () => {
+  await app.enqueueWrites(buildStandWrite());
+
+  expect([getSentNames().length, app.getEntries()]).toEqual([1, []]);
+});
+
+test('sends nothing while offline', async () => {
+  app.adapters.connectivity.setOnline(false);
+
+  await app.enqueueWrites(buildStandWrite());
+
+  expect(getSentNames()).toEqual([]);
+});
+
+test('sends oldest first on reconnect', async () => {
+  app.adapters.connectivity.setOnline(false);
+  await app.enqueueWrites(buildStandWrite({ name: 'First' }), buildStandWrite({ name: 'Second' }));
+
+  app.adapters.connectivity.setOnline(true);
+  await advanceTime();
+
+  expect(getSentNames()).toEqual(['First', 'Second']);
+});
+
+test('sends one write at a time', async () => {
+  app.api.setResponse('POST /stands', withholdResponse);
+
+  await app.enqueueWrites(buildStandWrite({ name: 'First' }), buildStandWrite({ name: 'Second' }));
+
+  expect(getSentNames()).toEqual(['First']);
+});
+
+test('sends the time in the queue as Queue-Delay-Seconds', async () => {
+  app.adapters.connectivity.setOnline(false);
+  await app.enqueueWrites(buildStandWrite());
+  await advanceTime(90_000);
+
+  app.adapters.connectivity.setOnline(true);
+
+  expect(app.api.getRequests('POST /stands')[0].headers['Queue-Delay-Seconds']).toBe('90');
+});
+
+test.each([
+  ['no connection', dropConnection],
+  ['a timeout', withholdResponse],
+  ['408', new Response('', { status: 408 })],
+  ['429', buildErrorResponse('rate_limited')],
+  ['500', buildErrorResponse('internal_error')],
+  ['503', buildErrorResponse('service_unavailable')],
+  ['a captive portal’s 200 page', new Response('<html>Accept the terms</html>')],
+  ['a captive portal’s 200 JSON', { captive: true }],
+  ['a captive portal’s 403 page', new Response('<html>Forbidden</html>', { status: 403 })],
+])('retries a write after %s', async (_failure, response) => {
+  app.api.setResponse('POST /stands', response);
+  await app.enqueueWrites(buildStandWrite());
+
+  acceptStands();
+  await advanceTime(REQUEST_TIMEOUT_MS + 2000);
+
+  expect([getSentNames().length, app.getEntries()]).toEqual([2, []]);
+});
+
+test('doubles the delay after each failure', async () => {
+  app.api.setResponse('POST /stands', dropConnection);
+  await app.enqueueWrites(buildStandWrite());
+
+  await advanceTime(14_000);
+
+  const requests = app.api.getRequests('POST /stands');
+  expect(requests.map(({ headers }) => headers['Queue-Delay-Seconds'])).toEqual([
+    '0',
+    '2',
+    '6',
+    '14',
+  ]);
+});
+
+test('waits for Retry-After even when the connection returns earlier', async () => {
+  app.api.setResponse('POST /stands', buildErrorResponse('rate_limited', { 'Retry-After': '120' }));
+  await app.enqueueWrites(buildStandWrite());
+
+  app.adapters.connectivity.setOnline(false);
+  app.adapters.connectivity.setOnline(true);
+  await advanceTime(120_000);
+
+  const requests = app.api.getRequests('POST /stands');
+  expect(requests.map(({ headers }) => headers['Queue-Delay-Seconds'])).toEqual(['0', '120']);
+});
+
+describe('a 4xx rejection', () => {
+  beforeEach(async () => {
+    app.api.setResponse('POST /stands', ({ body }) =>
+      body.name === 'Refused' ? buildErrorResponse('quota_exceeded') : body,
+    );
+    await app.enqueueWrites(
+      buildStandWrite({ name: 'Refused' }),
+      buildStandWrite({ name: 'Next' }),
+    );
+  });
+
+  test('drops the write and continues with the next', async () => {
+    await advanceTime(120_000);
+
+    expect(getSentNames()).toEqual(['Refused', 'Next']);
+  });
+
+  test('tells the user what was refused and why', () => {
+    expect(app.interfaceStore.getState().toast.message).toBe(
+      'Not sent: New stand “Refused”. You’ve reached today’s limit. Try again tomorrow.',
+    );
+  });
+
+  test('keeps the reason across a restart', async () => {
+    app = await app.restartApp();
+
+    expect(app.getEntries()).toMatchObject([{ status: 'rejected', errorCode: 'quota_exceeded' }]);
+  });
+});
+
+describe('a 401 response', () => {
+  beforeEach(async () => {
+    app.api.setResponse('POST /stands', buildErrorResponse('unauthenticated'));
+    await app.enqueueWrites(buildStandWrite());
+    acceptStands();
+  });
+
+  test('keeps the write and pauses the queue', async () => {
+    await advanceTime(120_000);
+
+    expect([getSentNames().length, app.getEntries()[0].status]).toEqual([1, 'waiting']);
+  });
+
+  test('resumes when the same user signs in', async () => {
+    const { user, startSession } = app.sessionStore.getState();
+
+    await startSession(buildSession(user));
+    await advanceTime();
+
+    expect(app.getEntries()).toEqual([]);
+  });
+
+  test('stays paused when another user signs in', async () => {
+    await app.sessionStore.getState().startSession(buildSession());
+    await advanceTime(120_000);
+
+    expect(getSentNames()).toHaveLength(1);
+  });
+});
+
+describe('when another user signs in during a request', () => {
+  let sendResponse;
+  let nextSession;
+
+  beforeEach(async () => {
+    app.api.setResponse('POST /stands', () => new Promise((resolve) => (sendResponse = resolve)));
+    await app.enqueueWrites(
+      buildStandWrite({ name: 'First' }),
+      buildStandWrite({ name: 'Second' }),
+    );
+    nextSession = buildSession();
+    await app.sessionStore.getState().endSession();
+    await app.sessionStore.getState().startSession(nextSession);
+  });
+
+  test('the remaining write stays unsent in the first user’s queue', async () => {
+    sendResponse({ id: 'first' });
+    await advanceTime(120_000);
+
+    expect(getSentNames()).toEqual(['First']);
+    expect(app.getEntries()).toMatchObject([{ write: { stand: { name: 'Second' } } }]);
+  });
+
+  test('a 401 response does not expire the new session', async () => {
+    sendResponse(buildErrorResponse('unauthenticated'));
+    await advanceTime();
+
+    expect(app.sessionStore.getState().token).toBe(nextSession.token);
+  });
+
+  test('a rejection is not shown to the new user', async () => {
+    sendResponse(buildErrorResponse('forbidden'));
+    await advanceTime();
+
+    expect(app.interfaceStore.getState().toast).toBeNull();
+  });
+});

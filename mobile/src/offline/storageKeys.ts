@@ -1,0 +1,5 @@
+export const QUERY_CACHE_KEY = 'query-cache';
+
+export function getQueueKey(userId: string): string {
+  return `write-queue:${userId}`;
+}

@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { Screen } from '../components/common/Screen';
+
+export function DeleteAccountScreen(): ReactNode {
+  return (
+    <Screen title="DeleteAccount" exit="close">
+      {null}
+    </Screen>
+  );
+}
