@@ -8,6 +8,17 @@ const expoConfig = getExpoConfig(__dirname);
 module.exports = mergeConfig(getDefaultConfig(__dirname), expoConfig, {
   // Babel inlines EXPO_PUBLIC_API_URL, so a cached transform is valid for one value only.
   cacheVersion: `EXPO_PUBLIC_API_URL=${apiUrl ?? ''}`,
+  server: {
+    // With Expo's default, the workspace root, `react-native bundle` copies images to paths that
+    // differ from those that the bundle refers to.
+    unstable_serverRoot: __dirname,
+    // An HTTP client reduces a hoisted image's "/assets/../node_modules/" to "/node_modules/".
+    rewriteRequestUrl: (url) =>
+      url.replace(
+        /^(?:\/assets\/\.\.)?(\/node_modules\/[^?]+\.png)\?/,
+        '/assets/?unstable_path=..$1&',
+      ),
+  },
   serializer: {
     // Expo's fetch needs a global ReadableStream, which only Expo's own CLI adds by default.
     getPolyfills: (options) => [

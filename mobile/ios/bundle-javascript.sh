@@ -7,9 +7,5 @@ if [[ "$CONFIGURATION" == *Debug* ]]; then
   export SKIP_BUNDLING=1
 fi
 
-# Metro resolves a relative entry file against the workspace root.
-ENTRY_FILE="$(dirname "$PROJECT_DIR")/index.js"
-export ENTRY_FILE
-
 source "$REACT_NATIVE_PATH/scripts/xcode/with-environment.sh"
 "$REACT_NATIVE_PATH/scripts/react-native-xcode.sh"

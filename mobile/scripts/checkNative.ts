@@ -85,7 +85,7 @@ function buildBundle(platform: Platform, outputDirectory: string): string {
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
-    `--entry-file=${path.join(MOBILE_DIRECTORY, 'index.js')}`,
+    '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${outputDirectory}`,
