@@ -1,4 +1,4 @@
-const ESM_PACKAGES = ['flatbush', 'flatqueue', 'geokdbush', 'kdbush', 'tinyqueue'];
+const ESM_PACKAGES = ['@rapideditor/country-coder', 'flatbush', 'geokdbush', 'kdbush', 'tinyqueue'];
 
 module.exports = {
   displayName: 'server',
