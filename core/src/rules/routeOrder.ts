@@ -2,54 +2,40 @@
 import type { Coordinates } from './distance';
 import { estimateLeg } from './route';
 
-/** The Held-Karp table. Bit `index` of a mask stands for `stops[index]`. */
-class RouteTable {
-  /** At `mask * stopCount + index`: the shortest route from stop `index` through all of `mask`. */
-  private readonly routeMeters: Int32Array;
-  private readonly stopCount: number;
+const MAX_INT32 = 2 ** 31 - 1;
 
-  constructor(private readonly stops: Coordinates[]) {
-    this.stopCount = stops.length;
-    this.routeMeters = new Int32Array(this.stopCount << this.stopCount);
-    const legMetersByStop = stops.map((stop) => this.measureLegs(stop));
-    // A mask is greater than its subsets, so ascending order fills each entry before it is read.
-    for (let mask = 1; mask < 1 << this.stopCount; mask++) {
-      legMetersByStop.forEach((legMeters, index) => {
-        if ((mask & (1 << index)) === 0) {
-          const nextIndex = this.findNextIndex(legMeters, mask);
-          const meters = this.getMetersVia(legMeters, mask, nextIndex);
-          this.routeMeters[mask * this.stopCount + index] = meters;
-        }
-      });
-    }
-  }
+function getLowestBitIndex(bits: number): number {
+  return 31 - Math.clz32(bits & -bits);
+}
 
-  /** Returns the length of the leg from `origin` to each stop. */
-  measureLegs(origin: Coordinates): Int32Array {
-    return Int32Array.from(this.stops, (stop) => estimateLeg(origin, stop).meters);
-  }
-
-  /** Returns the stop in `mask` that starts the shortest route; the lowest index on a tie. */
-  findNextIndex(legMeters: Int32Array, mask: number): number {
-    let bestIndex = 0;
-    let bestMeters = Infinity;
-    // Each iteration reads the lowest set bit and then clears it.
-    for (let bits = mask; bits !== 0; bits &= bits - 1) {
-      const index = 31 - Math.clz32(bits & -bits);
-      const meters = this.getMetersVia(legMeters, mask, index);
-      if (meters < bestMeters) {
-        bestIndex = index;
-        bestMeters = meters;
+/**
+ * Builds the Held-Karp table, in which bit `index` of a mask stands for `stops[index]`. Entry
+ * `mask * stops.length + index` is the length of the shortest route that starts at stop `index`
+ * and visits the other stops of `mask`.
+ */
+function buildRouteTable(stops: Coordinates[]): Int32Array {
+  const stopCount = stops.length;
+  const legMeters = new Int32Array(
+    stops.flatMap((from) => stops.map((to) => estimateLeg(from, to).meters)),
+  );
+  const routeMeters = new Int32Array(stopCount * 2 ** stopCount);
+  // A mask is greater than its subsets, so ascending order fills each entry before it is read.
+  for (let mask = 1; mask < 1 << stopCount; mask++) {
+    // `bits &= bits - 1` clears the lowest set bit.
+    for (let startBits = mask; startBits !== 0; startBits &= startBits - 1) {
+      const startIndex = getLowestBitIndex(startBits);
+      const restMask = mask ^ (1 << startIndex);
+      let minMeters = restMask === 0 ? 0 : MAX_INT32;
+      for (let nextBits = restMask; nextBits !== 0; nextBits &= nextBits - 1) {
+        const nextIndex = getLowestBitIndex(nextBits);
+        const firstLegMeters = legMeters[startIndex * stopCount + nextIndex] ?? 0;
+        const restMeters = routeMeters[restMask * stopCount + nextIndex] ?? 0;
+        minMeters = Math.min(minMeters, firstLegMeters + restMeters);
       }
+      routeMeters[mask * stopCount + startIndex] = minMeters;
     }
-    return bestIndex;
   }
-
-  private getMetersVia(legMeters: Int32Array, mask: number, nextIndex: number): number {
-    const remainingMask = mask ^ (1 << nextIndex);
-    const remainingMeters = this.routeMeters[remainingMask * this.stopCount + nextIndex] ?? 0;
-    return (legMeters[nextIndex] ?? 0) + remainingMeters;
-  }
+  return routeMeters;
 }
 
 /**
@@ -58,19 +44,22 @@ class RouteTable {
  * stop: `stops.length` must not exceed `MAX_PLAN_STOPS`.
  */
 export function optimizeStopOrder<Stop extends Coordinates>(stops: Stop[]): Stop[] {
-  const laterStops = stops.slice(1);
-  const table = new RouteTable(laterStops);
-  const orderedStops: Stop[] = [];
-  let unvisitedMask = (1 << laterStops.length) - 1;
-  let stop = stops[0];
-  while (stop) {
-    orderedStops.push(stop);
-    if (unvisitedMask === 0) {
-      break;
+  const [firstStop, ...laterStops] = stops;
+  const routeMeters = buildRouteTable(laterStops);
+
+  function buildRouteFrom(stop: Stop, unvisitedMask: number): Stop[] {
+    const metersByNextIndex = laterStops.map((laterStop, index) => {
+      const restMeters = routeMeters[unvisitedMask * laterStops.length + index] ?? 0;
+      const isUnvisited = (unvisitedMask & (1 << index)) !== 0;
+      return isUnvisited ? estimateLeg(stop, laterStop).meters + restMeters : Infinity;
+    });
+    const nextIndex = metersByNextIndex.indexOf(Math.min(...metersByNextIndex));
+    const nextStop = laterStops[nextIndex];
+    if (unvisitedMask === 0 || !nextStop) {
+      return [stop];
     }
-    const nextIndex = table.findNextIndex(table.measureLegs(stop), unvisitedMask);
-    unvisitedMask ^= 1 << nextIndex;
-    stop = laterStops[nextIndex];
+    return [stop, ...buildRouteFrom(nextStop, unvisitedMask ^ (1 << nextIndex))];
   }
-  return orderedStops;
+
+  return firstStop ? buildRouteFrom(firstStop, (1 << laterStops.length) - 1) : [];
 }
