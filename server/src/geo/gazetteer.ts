@@ -3,7 +3,7 @@ import { readDataFile } from './dataFiles';
 import { createAliasPlaces, createPlace, createPlaceResult, formatPlaceLabel } from './place';
 import { createPlaceIndex } from './placeIndex';
 import { createPointIndex } from './pointIndex';
-import { createPostalCodeIndex, extractPostalCode } from './postalCodeIndex';
+import { createPostalCodeIndex, extractPostalCode, isCanadianCode } from './postalCodeIndex';
 
 const MAX_NEAREST_TOWN_KM = 80;
 
@@ -28,10 +28,13 @@ export function loadGazetteer(): Gazetteer {
       if (postalCode && words.length === 0) {
         return postalCodeIndex.findByPrefix(postalCode);
       }
-      const postalResults = postalCode ? postalCodeIndex.findByCode(postalCode) : [];
-      return postalResults.length > 0
-        ? postalResults
-        : placeIndex.searchPlaces(words, origin).map(createPlaceResult);
+      const placeResults = placeIndex.searchPlaces(words, origin).map(createPlaceResult);
+      // A town is more precise than a Canadian code's area, which can span several counties.
+      if (!postalCode || (isCanadianCode(postalCode) && placeResults.length > 0)) {
+        return placeResults;
+      }
+      const postalResults = postalCodeIndex.findByCode(postalCode);
+      return postalResults.length > 0 ? postalResults : placeResults;
     },
     reverseGeocode(coordinates) {
       const [town] = townIndex.findNearest(coordinates, 1, MAX_NEAREST_TOWN_KM);

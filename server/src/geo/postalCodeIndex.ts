@@ -35,6 +35,10 @@ export function extractPostalCode(query: string): { words: string[]; postalCode:
   };
 }
 
+export function isCanadianCode(postalCode: string): boolean {
+  return CANADIAN_CODE_PATTERN.test(postalCode);
+}
+
 function createResult({ row }: { row: PostalCodeRow }): GeocodeResult {
   const [code, townName, regionCode, lat, lng, radiusKm] = row;
   const label = townName ? `${townName}, ${regionCode} ${code}` : `${code}, ${regionCode}`;
