@@ -7,6 +7,8 @@ const REJECT_EXPLICIT_SCORE = 0.98;
 const REJECT_REASON = 'The photo appears to show adult content.';
 const HOLD_REASON = 'A moderator needs to check the photo first.';
 
+export type ModelName = 'MobileNetV2' | 'MobileNetV2Mid';
+
 /** Class probabilities from one model, each between 0 and 1. */
 export interface PhotoScores {
   porn: number;
@@ -18,7 +20,7 @@ function getExplicitScore({ porn, hentai }: PhotoScores): number {
   return porn + hentai;
 }
 
-export function hasRejectionScore(scores: PhotoScores): boolean {
+function hasRejectionScore(scores: PhotoScores): boolean {
   return getExplicitScore(scores) >= REJECT_EXPLICIT_SCORE;
 }
 
@@ -37,4 +39,15 @@ export function checkPhotoScores(
     return { verdict: 'hold', reason: HOLD_REASON };
   }
   return { verdict: 'approve' };
+}
+
+/** Runs the second model only when its scores can change the verdict. */
+export async function checkPhotoWithClassifier(
+  classifyPhoto: (modelName: ModelName) => Promise<PhotoScores>,
+): Promise<CheckResult> {
+  const firstScores = await classifyPhoto('MobileNetV2');
+  const secondScores = hasRejectionScore(firstScores)
+    ? await classifyPhoto('MobileNetV2Mid')
+    : null;
+  return checkPhotoScores(firstScores, secondScores);
 }

@@ -1,9 +1,7 @@
 import * as tf from '@tensorflow/tfjs';
 import '@tensorflow/tfjs-backend-wasm';
 import type { NSFWJS, PredictionType } from 'nsfwjs';
-import type { PhotoScores } from '../checks/photoSafety';
-
-export type ModelName = 'MobileNetV2' | 'MobileNetV2Mid';
+import type { ModelName, PhotoScores } from '../checks/photoSafety';
 
 interface ClassificationTask {
   modelName: ModelName;

@@ -1,6 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import decodeHeic from 'heic-decode';
+import { move } from 'piscina';
 import type { ImageSize } from './imageSize';
+
+// libheif describes a corrupt file on stdout, which must contain only the server's JSON log lines.
+console.log = () => undefined;
 
 /** Returns the upright size without decoding pixels, or null when the file is corrupt. */
 export async function readHeicSize(filePath: string): Promise<ImageSize | null> {
@@ -12,8 +16,9 @@ export async function readHeicSize(filePath: string): Promise<ImageSize | null> 
 }
 
 /** Returns the upright RGBA pixels, or null when the file is corrupt. */
-export async function readHeicPixels(filePath: string): Promise<ArrayBufferLike | null> {
+export async function readHeicPixels(filePath: string): Promise<ArrayBuffer | null> {
   const buffer = await readFile(filePath);
   const image = await decodeHeic({ buffer }).catch(() => null);
-  return image && image.data.buffer;
+  // move() transfers the buffer; copying it would block the main thread.
+  return image && (move(image.data.buffer as ArrayBuffer) as ArrayBuffer);
 }

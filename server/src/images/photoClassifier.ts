@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import type { PhotoScores } from '../checks/photoSafety';
+import type { ModelName, PhotoScores } from '../checks/photoSafety';
 import type * as classifierTasks from './classifierWorker';
 import { createWorkerThread } from './workerThread';
 
@@ -8,7 +8,7 @@ const CLASSIFICATION_TIMEOUT_MS = 45_000;
 const IDLE_TIMEOUT_MS = 10 * 60_000;
 
 export interface PhotoClassifier {
-  classifyPhoto(image: Buffer, modelName: classifierTasks.ModelName): Promise<PhotoScores>;
+  classifyPhoto(image: Buffer, modelName: ModelName): Promise<PhotoScores>;
   close(): Promise<void>;
 }
 

@@ -11,7 +11,8 @@ import { createWorkerThread, type WorkerThread } from './workerThread';
 const THUMBNAIL_SIDE_PIXELS = 400;
 const JPEG_QUALITY = 82;
 const HEIC_TIMEOUT_MS = 45_000;
-const HEIC_IDLE_TIMEOUT_MS = 5000;
+// Short, so that the HEIC decoder's memory is released before another large image is decoded.
+const HEIC_IDLE_TIMEOUT_MS = 50;
 
 // A baseline JPEG shrinks while it is decoded. Other encodings can need the whole image in memory,
 // and the HEIC decoder holds several copies of it.

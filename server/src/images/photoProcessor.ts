@@ -1,5 +1,5 @@
 import type { CheckResult } from '../checks/checkResult';
-import { checkPhotoScores, hasRejectionScore } from '../checks/photoSafety';
+import { checkPhotoWithClassifier } from '../checks/photoSafety';
 import { createPhotoClassifier } from './photoClassifier';
 import { type ConvertedPhoto, createPhotoConverter } from './photoConverter';
 
@@ -22,13 +22,8 @@ export function createPhotoProcessor(): PhotoProcessor {
 
   return {
     convertPhoto: (filePath) => converter.convertPhoto(filePath),
-    async checkPhotoSafety(image) {
-      const firstScores = await classifier.classifyPhoto(image, 'MobileNetV2');
-      const secondScores = hasRejectionScore(firstScores)
-        ? await classifier.classifyPhoto(image, 'MobileNetV2Mid')
-        : null;
-      return checkPhotoScores(firstScores, secondScores);
-    },
+    checkPhotoSafety: (image) =>
+      checkPhotoWithClassifier((modelName) => classifier.classifyPhoto(image, modelName)),
     async close() {
       await Promise.all([converter.close(), classifier.close()]);
     },
