@@ -9,7 +9,7 @@ CREATE TABLE check_ins (
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON check_ins (stand_id, effective_at);
-CREATE INDEX ON check_ins (user_id, stand_id, effective_at);
+CREATE INDEX ON check_ins (user_id);
 
 -- The date in mean solar time, which is 4 minutes ahead of UTC for each degree east.
 CREATE FUNCTION estimate_local_date(value timestamptz, lng float8) RETURNS date LANGUAGE sql IMMUTABLE
@@ -19,17 +19,14 @@ RETURN ((value AT TIME ZONE 'UTC') + lng * interval '4 minutes')::date;
 -- this rule, because a merge brings two stands' check-ins together. check_in is the API's CheckIn,
 -- which omits the user.
 CREATE VIEW recent_check_ins AS
-  SELECT stand_id, effective_at, jsonb_build_object(
-    'isOpen', is_open, 'categories', candidate.categories, 'createdAt', format_timestamp(effective_at)
+  SELECT DISTINCT ON (stand_id, user_id, local_date) stand_id, effective_at, jsonb_build_object(
+    'isOpen', is_open, 'categories', check_ins.categories, 'createdAt', format_timestamp(effective_at)
   ) AS check_in
-  FROM check_ins candidate JOIN stands stand ON stand.id = candidate.stand_id
-  WHERE effective_at > now() - interval '14 days' AND NOT EXISTS (
-    SELECT FROM check_ins later
-    WHERE later.user_id = candidate.user_id AND later.stand_id = candidate.stand_id
-      AND (later.effective_at, later.id) > (candidate.effective_at, candidate.id)
-      AND estimate_local_date(later.effective_at, stand.lng)
-        = estimate_local_date(candidate.effective_at, stand.lng)
-  );
+  FROM check_ins
+  JOIN stands ON stands.id = stand_id
+  CROSS JOIN LATERAL estimate_local_date(effective_at, stands.lng) AS local_date
+  WHERE effective_at > now() - interval '14 days'
+  ORDER BY stand_id, user_id, local_date, effective_at DESC, check_ins.created_at DESC;
 GRANT SELECT ON recent_check_ins TO wayside_app;
 
 CREATE FUNCTION refresh_latest_check_in() RETURNS trigger
