@@ -7,6 +7,9 @@ import {
 import { acquireAdvisoryLock } from './locks';
 import type { Queryable } from './queryable';
 
+const NEARBY_STAND_COLUMNS = `id, name, lat, lng, status,
+  is_hidden_as_private AS "isHiddenAsPrivate", created_at AS "createdAt"`;
+
 export interface NearbyStand extends Coordinates {
   id: string;
   name: string;
@@ -26,12 +29,13 @@ export function lockDuplicateChecks(db: Queryable): Promise<void> {
 /** Returns each stand that lies in one of `areas`, whatever its status. */
 export function findStandsInAreas(db: Queryable, areas: Bounds[]): Promise<StoredNearbyStand[]> {
   const boxes = areas.flatMap(splitAtAntimeridian).map((bounds) => bounds.join());
-  // The status test is always true. It lets the planner combine the two partial location indexes.
+  // Approved stands and all others are in separate partial indexes, so each needs its own branch.
   return db.queryRows<StoredNearbyStand>(
-    `SELECT DISTINCT id, name, lat, lng, status,
-       is_hidden_as_private AS "isHiddenAsPrivate", created_at AS "createdAt"
-     FROM unnest($1::text[]::box[]) AS area
-     JOIN stands ON location <@ area AND (status = 'approved' OR status <> 'approved')`,
+    `SELECT DISTINCT stand.* FROM unnest($1::text[]::box[]) AS area, LATERAL (
+       SELECT ${NEARBY_STAND_COLUMNS} FROM stands WHERE location <@ area AND status = 'approved'
+       UNION ALL
+       SELECT ${NEARBY_STAND_COLUMNS} FROM stands WHERE location <@ area AND status <> 'approved'
+     ) stand`,
     [boxes],
   );
 }
