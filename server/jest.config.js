@@ -3,7 +3,7 @@ const ESM_PACKAGES = ['@rapideditor/country-coder', 'flatbush', 'geokdbush', 'kd
 module.exports = {
   displayName: 'server',
   testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
-  transform: { '\\.[jt]s$': '@swc/jest' },
+  transform: { '\\.(m?js|ts)$': '@swc/jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
   globalSetup: '<rootDir>/__tests__/support/globalSetup.ts',
   globalTeardown: '<rootDir>/__tests__/support/globalTeardown.ts',
