@@ -26,9 +26,8 @@ CREATE INDEX ON reports (stand_id);
 
 ALTER TABLE reports ENABLE ROW LEVEL SECURITY;
 CREATE POLICY own_rows ON reports USING (reporter_id = get_current_user_id());
-GRANT SELECT,
-  INSERT (id, reporter_id, target_type, target_id, stand_id, reason, duplicate_of_id, note)
-  ON reports TO wayside_app;
+-- The privileged role inserts reports, in the transaction that may hide their target.
+GRANT SELECT ON reports TO wayside_app;
 
 -- Resolves the open reports on a deleted row. The trigger argument is the content type.
 CREATE FUNCTION resolve_open_reports() RETURNS trigger

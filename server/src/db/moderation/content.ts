@@ -43,15 +43,13 @@ export function findContent(db: Queryable, key: ContentKey): Promise<ContentStat
 }
 
 /**
- * Locks the content's stand and then the content, which serializes reports and decisions. Returns
- * the state under those locks, or null when the content does not exist.
+ * Serializes the reports and decisions on the content, and prevents a merge of its stand. Returns
+ * the state under that lock, or null when the content does not exist.
  */
 export async function lockContent(db: Queryable, key: ContentKey): Promise<ContentState | null> {
   if (key.type !== 'stand') {
     await db.executeStatement(
-      `SELECT FROM stands
-       WHERE id = (SELECT lock_surviving_stand(stand_id) FROM ${TABLES[key.type]} WHERE id = $1)
-       FOR NO KEY UPDATE`,
+      `SELECT lock_surviving_stand(stand_id) FROM ${TABLES[key.type]} WHERE id = $1`,
       [key.id],
     );
   }
