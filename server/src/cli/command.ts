@@ -1,0 +1,20 @@
+import type { Database } from '../db/database';
+
+/** Resolves to the text that the command prints. */
+export type Operation = (database: Database) => Promise<string>;
+
+export interface Command {
+  name: string;
+  /** Shown in the usage text. */
+  parameters: string;
+  /** Validates the arguments and input files, before anything connects to the database. */
+  prepareOperation(args: string[], workingDirectory: string): Operation | Promise<Operation>;
+}
+
+export function getOnlyPositional(positionals: string[], name: string): string {
+  const [value] = positionals;
+  if (value === undefined || positionals.length > 1) {
+    throw new Error(`expected one ${name} argument; received ${JSON.stringify(positionals)}`);
+  }
+  return value;
+}
