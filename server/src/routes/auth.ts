@@ -1,10 +1,30 @@
-import { codeRequestSchema, codeVerificationSchema } from '@wayside/core';
+import {
+  codeRequestSchema,
+  type CodeVerification,
+  codeVerificationSchema,
+  SIGN_IN_CODE_LENGTH,
+} from '@wayside/core';
 import type { Router } from 'express';
+import * as v from 'valibot';
 import { deleteSession } from '../db/sessions';
 import type { Dependencies } from '../dependencies';
+import { ApiError } from '../errors';
 import { requireSession } from '../middleware/authentication';
 import { sendSignInCode, verifySignInCode } from '../services/signIn';
 import { parseInput } from './requestParsing';
+
+// parseInput quotes an invalid value, which here would be a mistyped form of a valid code.
+function parseVerification(body: unknown): CodeVerification {
+  parseInput(codeRequestSchema, body);
+  const result = v.safeParse(codeVerificationSchema, body);
+  if (!result.success) {
+    throw new ApiError(
+      'validation_failed',
+      `code must be a string of ${SIGN_IN_CODE_LENGTH} digits`,
+    );
+  }
+  return result.output;
+}
 
 export function registerAuthRoutes(router: Router, dependencies: Dependencies): void {
   router.post('/auth/code', async (request, response) => {
@@ -15,7 +35,7 @@ export function registerAuthRoutes(router: Router, dependencies: Dependencies): 
   });
 
   router.post('/auth/verify', async (request, response) => {
-    const verification = parseInput(codeVerificationSchema, request.body);
+    const verification = parseVerification(request.body);
     response.json(await verifySignInCode(dependencies, verification));
   });
 
