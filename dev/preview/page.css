@@ -1,6 +1,6 @@
 @font-face {
   font-family: Comfortaa-Bold;
-  src: url('@expo-google-fonts/comfortaa/700Bold/Comfortaa_700Bold.ttf');
+  src: url('../../mobile/src/assets/fonts/Comfortaa-Bold.ttf');
 }
 
 @font-face {

@@ -24,6 +24,9 @@ const fileStorage = await openFileStorage();
 export const previewAdapters: Adapters = {
   apiBaseUrl: `${window.location.origin}/api`,
   createUuid: () => crypto.randomUUID(),
+  setPlatformTheme: (theme) => {
+    document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  },
 
   MapView,
   MapMarker,

@@ -63,6 +63,7 @@ export function createFakeAdapters() {
   return {
     apiBaseUrl: 'http://127.0.0.1:3000',
     createUuid: () => randomUUID(),
+    setPlatformTheme: jest.fn(),
 
     MapView: FakeMapView,
     MapMarker: FakeMapMarker,

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ColorScheme } from '../styles/theme';
 import type {
   Connectivity,
   DateTimePickerProps,
@@ -26,6 +27,8 @@ export interface Adapters {
   /** Without a trailing slash. */
   apiBaseUrl: string;
   createUuid: () => string;
+  /** Sets the theme of what the platform draws, such as alerts and pickers. */
+  setPlatformTheme: (theme: ColorScheme | 'system') => void;
 
   MapView: ComponentType<MapViewProps>;
   MapMarker: ComponentType<MapMarkerProps>;

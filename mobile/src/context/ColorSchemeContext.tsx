@@ -1,4 +1,4 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import type { ColorScheme } from '../styles/theme';
@@ -8,7 +8,9 @@ export const ColorSchemeContext = createContext<ColorScheme>('light');
 
 export function ColorSchemeProvider({ children }: { children: ReactNode }): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = useStore(useServices().preferencesStore, (preferences) => preferences.theme);
+  const { adapters, preferencesStore } = useServices();
+  const theme = useStore(preferencesStore, (preferences) => preferences.theme);
+  useEffect(() => adapters.setPlatformTheme(theme), [adapters, theme]);
   return (
     <ColorSchemeContext value={theme === 'system' ? systemScheme : theme}>
       {children}

@@ -26,7 +26,7 @@ async function evictUnlistedStands(services: AppServices): Promise<void> {
   await evictStands(cache, services.adapters, unlistedIds);
 }
 
-async function refreshUser({ apiClient, sessionStore }: AppServices): Promise<void> {
+export async function refreshUser({ apiClient, sessionStore }: AppServices): Promise<void> {
   const { user, token, updateUser } = sessionStore.getState();
   if (token === null) {
     return;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../adapters';
-import { getQueueKey, QUERY_CACHE_KEY } from './storageKeys';
+import { getQueueKey, getUnreadableQueueKey, QUERY_CACHE_KEY } from './storageKeys';
 import type { QueueEntry } from './writes';
 
 export const QUEUE_FORMAT_VERSION = 1;
@@ -22,7 +22,7 @@ export async function readQueueEntries(
   const storedQueue = v.safeParse(storedQueueSchema, json);
   if (!storedQueue.success) {
     // The next write replaces the queue's key, so an unreadable value is kept under another.
-    await storage.setItem(`${getQueueKey(userId)}:unreadable`, json);
+    await storage.setItem(getUnreadableQueueKey(userId), json);
     return [];
   }
   return storedQueue.output.entries as QueueEntry[];

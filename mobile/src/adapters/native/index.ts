@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import type { Adapters } from '..';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { getApiBaseUrl } from './apiBaseUrl';
@@ -25,6 +25,8 @@ const apiBaseUrl = getApiBaseUrl();
 export const nativeAdapters: Adapters = {
   apiBaseUrl,
   createUuid: randomUUID,
+  setPlatformTheme: (theme) =>
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 
   MapView,
   MapMarker,
