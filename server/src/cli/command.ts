@@ -1,3 +1,5 @@
+import { emailSchema } from '@wayside/core';
+import * as v from 'valibot';
 import type { Database } from '../db/database';
 
 /** Resolves to the text that the command prints. */
@@ -17,4 +19,12 @@ export function getOnlyPositional(positionals: string[], name: string): string {
     throw new Error(`expected one ${name} argument; received ${JSON.stringify(positionals)}`);
   }
   return value;
+}
+
+export function parseEmail(text: string): string {
+  const result = v.safeParse(emailSchema, text);
+  if (!result.success) {
+    throw new Error(`<email> must be an email address; received "${text}"`);
+  }
+  return result.output;
 }

@@ -1,15 +1,5 @@
-import { emailSchema } from '@wayside/core';
-import * as v from 'valibot';
 import { grantModeratorRole } from '../db/users';
-import { type Command, getOnlyPositional } from './command';
-
-function parseEmail(text: string): string {
-  const result = v.safeParse(emailSchema, text);
-  if (!result.success) {
-    throw new Error(`<email> must be an email address; received "${text}"`);
-  }
-  return result.output;
-}
+import { type Command, getOnlyPositional, parseEmail } from './command';
 
 export const grantModeratorCommand: Command = {
   name: 'grant-moderator',

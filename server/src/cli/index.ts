@@ -4,10 +4,11 @@ import { createDatabase } from '../db/database';
 import { migrateDatabase } from '../db/migrations';
 import { createLogger } from '../logger';
 import type { Command } from './command';
+import { deleteAccountCommand } from './deleteAccount';
 import { grantModeratorCommand } from './grantModerator';
 import { importStandsCommand } from './importStands';
 
-const COMMANDS: Command[] = [grantModeratorCommand, importStandsCommand];
+const COMMANDS: Command[] = [grantModeratorCommand, importStandsCommand, deleteAccountCommand];
 const USAGE = [
   'Usage:',
   ...COMMANDS.map(({ name, parameters }) => `  npm run admin -- ${name} ${parameters}`),
