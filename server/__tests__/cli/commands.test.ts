@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { grantModeratorCommand } from '../../src/cli/grantModerator';
-import { importStandsCommand } from '../../src/cli/importStands';
+import { importStandFile, importStandsCommand } from '../../src/cli/importStands';
+import { parseStandFile } from '../../src/cli/standFile/rows';
 import { createHiddenStand, createTestStand, createTestUser, PEACHAM } from '../support/builders';
 import { moveNorth } from '../support/submissions';
 import {
@@ -42,16 +43,23 @@ function buildRow({
   return `${name},${lat},${lng},,${goods}`;
 }
 
-function writeStandFile(rows) {
-  return writeFile(
-    path.join(workingDirectory, 'stands.csv'),
-    ['name,lat,lng,address,goods', ...rows].join('\n'),
-  );
+function buildCsv(rows) {
+  return Buffer.from(['name,lat,lng,address,goods', ...rows].join('\n'));
 }
 
-async function importRows(rows, extraArgs = []) {
+function writeStandFile(rows) {
+  return writeFile(path.join(workingDirectory, 'stands.csv'), buildCsv(rows));
+}
+
+async function runImportCommand(rows, extraArgs = []) {
   await writeStandFile(rows);
   return runCommand(importStandsCommand, [...IMPORT_ARGS, ...extraArgs]);
+}
+
+// Faster than runImportCommand, which loads the gazetteer and the land polygons again.
+function importRows(rows) {
+  const options = { updatedAt: new Date(), attribution: null, isDryRun: false };
+  return importStandFile(dependencies, parseStandFile(buildCsv(rows)), options);
 }
 
 async function countStands() {
@@ -71,7 +79,10 @@ function buildDistantRows(rowCount) {
 
 describe('import-stands', () => {
   test('publishes a row with its goods, attribution and a gazetteer address', async () => {
-    await importRows([buildRow({ goods: 'eggs; wool socks' })], ['--attribution', 'County list']);
+    await runImportCommand(
+      [buildRow({ goods: 'eggs; wool socks' })],
+      ['--attribution', 'County list'],
+    );
 
     expect(await getImportedStand()).toMatchObject({
       name: 'Birch Hollow Farm',
@@ -86,7 +97,7 @@ describe('import-stands', () => {
   test.each(['Pacific/Honolulu', 'America/St_Johns'])(
     'keeps the source’s date in %s',
     async (timeZone) => {
-      await importRows([buildRow()]);
+      await runImportCommand([buildRow()]);
 
       const { updatedAt } = await getImportedStand();
 
@@ -161,9 +172,9 @@ describe('import-stands', () => {
   });
 
   test('adds each stand once when two runs of several batches overlap', async () => {
-    await writeStandFile(buildDistantRows(1001));
+    const rows = buildDistantRows(1001);
 
-    await Promise.all([1, 2].map(() => runCommand(importStandsCommand, IMPORT_ARGS)));
+    await Promise.all([importRows(rows), importRows(rows)]);
 
     expect(await countStands()).toBe(1001);
   });
@@ -180,7 +191,7 @@ describe('import-stands', () => {
   });
 
   test('reports the totals but writes nothing with --dry-run', async () => {
-    const report = await importRows([buildRow(), buildRow()], ['--dry-run']);
+    const report = await runImportCommand([buildRow(), buildRow()], ['--dry-run']);
 
     expect(report).toContain('1 imported, 0 held for a moderator, 1 skipped');
     expect(await countStands()).toBe(0);

@@ -7,9 +7,14 @@ import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 import { loadGazetteer } from '../geo/gazetteer';
 import { loadLandIndex } from '../geo/landIndex';
-import { importStands, type RowResult } from '../services/standImport';
+import {
+  type ImportDependencies,
+  type ImportOptions,
+  importStands,
+  type RowResult,
+} from '../services/standImport';
 import { type Command, getOnlyPositional } from './command';
-import { parseStandFile } from './standFile/rows';
+import { parseStandFile, type StandFile } from './standFile/rows';
 
 const OPTIONS = {
   'updated-at': { type: 'string' },
@@ -48,6 +53,16 @@ function formatReport(results: RowResult[], isDryRun: boolean): string {
   return lines.join('\n');
 }
 
+/** Resolves to the report. */
+export async function importStandFile(
+  dependencies: ImportDependencies,
+  { validRows, invalidRows }: StandFile,
+  options: ImportOptions,
+): Promise<string> {
+  const results = await importStands(dependencies, validRows, options);
+  return formatReport([...invalidRows, ...results], options.isDryRun);
+}
+
 export const importStandsCommand: Command = {
   name: 'import-stands',
   parameters: '<file.csv> --updated-at <YYYY-MM-DD> [--attribution <text>] [--dry-run]',
@@ -60,12 +75,11 @@ export const importStandsCommand: Command = {
       attribution: values.attribution?.trim() || null,
       isDryRun: values['dry-run'],
     };
-    const { validRows, invalidRows } = parseStandFile(await readFile(filePath));
+    const standFile = parseStandFile(await readFile(filePath));
 
     return async (database) => {
       const dependencies = { database, gazetteer: loadGazetteer(), landIndex: loadLandIndex() };
-      const results = await importStands(dependencies, validRows, options);
-      return formatReport([...invalidRows, ...results], options.isDryRun);
+      return importStandFile(dependencies, standFile, options);
     };
   },
 };

@@ -13,9 +13,9 @@ const BATCH_SIZE = 1000;
 // Bounds the name comparisons for one row. So many stands at one point means a placeholder position.
 const MAX_NEIGHBOR_COUNT = 100;
 
-type ImportDependencies = Pick<Dependencies, 'database' | 'gazetteer' | 'landIndex'>;
+export type ImportDependencies = Pick<Dependencies, 'database' | 'gazetteer' | 'landIndex'>;
 
-interface ImportOptions extends ImportSource {
+export interface ImportOptions extends ImportSource {
   isDryRun: boolean;
 }
 

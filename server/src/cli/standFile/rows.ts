@@ -7,6 +7,11 @@ import { parseDegrees } from './coordinates';
 import { parseGoods } from './goods';
 import { parseTable } from './table';
 
+export interface StandFile {
+  validRows: ImportRow[];
+  invalidRows: RowResult[];
+}
+
 class InvalidRowError extends Error {}
 
 function parseCoordinate(text: string, axis: 'lat' | 'lng'): number {
@@ -61,10 +66,7 @@ function assertFitsHeader(cells: string[], header: string[]): void {
 }
 
 /** Throws when the file as a whole cannot be read. */
-export function parseStandFile(fileContent: Uint8Array): {
-  validRows: ImportRow[];
-  invalidRows: RowResult[];
-} {
+export function parseStandFile(fileContent: Uint8Array): StandFile {
   const { header, records } = parseTable(fileContent);
   const readValues = createFieldReader(header);
   const validRows: ImportRow[] = [];
