@@ -6,6 +6,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
+import { useUnreadBadge } from '../hooks/useFeed';
+import { useStandPrefetch } from '../hooks/useStandPrefetch';
 import { ExploreScreen } from '../screens/ExploreScreen';
 import { FollowingScreen } from '../screens/FollowingScreen';
 import { PlanScreen } from '../screens/PlanScreen';
@@ -29,6 +31,9 @@ function createTabOptions(icon: IconName, testID: string): BottomTabNavigationOp
 export function TabNavigator(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadBadge = useUnreadBadge();
+  useStandPrefetch();
+
   return (
     <Tab.Navigator
       screenOptions={{
@@ -53,7 +58,12 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen
         name="Following"
         component={FollowingScreen}
-        options={createTabOptions('bell-outline', 'following-tab')}
+        options={{
+          ...createTabOptions('bell-outline', 'following-tab'),
+          tabBarBadge: unreadBadge,
+          tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors.onAccent },
+          tabBarAccessibilityLabel: unreadBadge && `Following, ${unreadBadge} unread`,
+        }}
       />
       <Tab.Screen
         name="Profile"
