@@ -32,6 +32,7 @@ const BUNDLED_PACKAGES = [
   'react-native-svg',
   'react-native-web',
   'react-native-worklets',
+  'react-native-zoom-toolkit',
   'topojson-client',
   'valibot',
   'zustand',

@@ -2,7 +2,7 @@ import { transformAsync } from '@babel/core';
 import type { Plugin } from 'vite';
 
 export const ANIMATION_LIBRARY_FILES =
-  /node_modules\/(react-native-(reanimated|worklets|sortables)|@gorhom)\/.*\.js$/;
+  /node_modules\/(react-native-(reanimated|worklets|sortables|zoom-toolkit)|@gorhom)\/.*\.js$/;
 export const APP_FILES = /\/mobile\/(App|src\/.*)\.tsx?$/;
 
 // The 'worklet' directive, and the functions whose callbacks the Babel plugin turns into worklets.
