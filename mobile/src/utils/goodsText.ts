@@ -20,3 +20,8 @@ export function describeMatchedItem(item: GoodsItem, now: Date): StatusText {
     ? { text: `${item.name} · in stock ${age}`, color: 'success' }
     : { text: `${item.name} · out of stock ${age}`, color: 'danger' };
 }
+
+/** Returns how old the stock flag is, such as "Confirmed 2 hours ago" or "Sold out yesterday". */
+export function describeStockAge({ inStock, stockUpdatedAt }: GoodsItem, now: Date): string {
+  return `${inStock ? 'Confirmed' : 'Sold out'} ${formatAge(stockUpdatedAt, now)}`;
+}

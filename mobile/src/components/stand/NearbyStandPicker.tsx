@@ -1,0 +1,59 @@
+import { calculateDistanceMeters, type Coordinates, type StandSummary } from '@wayside/core';
+import type { ReactNode } from 'react';
+import { useIsOnline } from '../../hooks/useDevice';
+import { useNearbyStands } from '../../hooks/useNearbyStands';
+import { usePreference } from '../../hooks/usePreference';
+import { removeById } from '../../offline/overlays/collections';
+import type { StandReference } from '../../offline/writes';
+import { formatDistance } from '../../utils/distanceText';
+import { Card } from '../common/Card';
+import { DividedList } from '../common/DividedList';
+import { Notice } from '../common/Notice';
+import { LoadingIndicator } from '../common/QueryFallback';
+import { RadioRow } from '../common/RadioRow';
+import { CATEGORY_ICONS } from './categoryIcons';
+
+// An imported listing can be placed at its town's center, several kilometers from the stand.
+const SEARCH_RADIUS_METERS = 10_000;
+const MAX_OPTIONS = 10;
+
+interface NearbyStandPickerProps {
+  stand: StandReference & Coordinates;
+  selectedId: string | null | undefined;
+  onSelect: (stand: StandSummary) => void;
+}
+
+/** The other stands closest to `stand`, as radio rows. The parent provides the scrolling. */
+export function NearbyStandPicker({
+  stand,
+  selectedId,
+  onSelect,
+}: NearbyStandPickerProps): ReactNode {
+  const isOnline = useIsOnline();
+  const [distanceUnit] = usePreference('distanceUnit');
+  const { stands, isLoading } = useNearbyStands(stand, SEARCH_RADIUS_METERS);
+  const options = removeById(stands, stand.id).slice(0, MAX_OPTIONS);
+
+  if (options.length === 0) {
+    const emptyText = isOnline
+      ? 'No other stands were found near this one.'
+      : 'No other stands near this one are saved on this phone. Try again when you have signal.';
+    return isLoading ? <LoadingIndicator /> : <Notice text={emptyText} />;
+  }
+  return (
+    <Card testID="nearby-stand-picker">
+      <DividedList>
+        {options.map((option) => (
+          <RadioRow
+            key={option.id}
+            icon={CATEGORY_ICONS[option.categories[0] ?? 'other']}
+            label={option.name}
+            description={`${formatDistance(calculateDistanceMeters(stand, option), distanceUnit)} from this stand`}
+            isSelected={option.id === selectedId}
+            onPress={() => onSelect(option)}
+          />
+        ))}
+      </DividedList>
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useQueueEntryActions } from '../../hooks/useQueueEntryActions';
+import { useUnsentContentEntry } from '../../hooks/useUnsentContent';
+import type { QueueEntry } from '../../offline/writes';
+import { layout } from '../../styles/layout';
+import type { StandContent } from '../../utils/standPhotos';
+import { Button } from '../common/Button';
+import { Tag } from '../common/Tag';
+
+function DraftStatus({ entry }: { entry: QueueEntry }): ReactNode {
+  const { retryUpload } = useQueueEntryActions(entry);
+  return (
+    <View style={styles.draft}>
+      <Tag label="Draft · not sent" icon="alert-circle-outline" color="danger" />
+      <Button label="Retry" onPress={retryUpload} />
+    </View>
+  );
+}
+
+/** Tells the author why a photo or update is not public yet. It renders nothing once it is. */
+export function ContentStatus({ content }: { content: StandContent }): ReactNode {
+  const unsentEntry = useUnsentContentEntry(content.id);
+  if (content.status === 'approved') {
+    return null;
+  }
+  if (unsentEntry?.status === 'draft') {
+    return <DraftStatus entry={unsentEntry} />;
+  }
+  if (unsentEntry) {
+    return <Tag label="Waiting to send" icon="cloud-upload-outline" color="warning" />;
+  }
+  const label = content.heldAt === null ? 'Pending checks' : 'Pending a moderator’s review';
+  return <Tag label={label} icon="clock-outline" color="warning" />;
+}
+
+const styles = StyleSheet.create({ draft: { ...layout.wrappingRow, pointerEvents: 'box-none' } });
