@@ -17,7 +17,7 @@ const TEXT_BY_ERROR_CODE: Record<ErrorCode, string> = {
   account_suspended: 'Your account is suspended, so you can’t make changes.',
   not_found: 'It’s no longer listed.',
   id_conflict: 'It clashed with something already saved. Please add it again.',
-  already_decided: 'Another moderator has already decided this.',
+  already_decided: 'A moderator has already decided this.',
   already_reported: 'You’ve already reported this, and a moderator will look at it.',
   already_claimed: 'Your earlier claim on this stand is still being reviewed.',
   already_owner: 'You already own this stand.',

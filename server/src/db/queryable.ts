@@ -1,6 +1,7 @@
 import { DatabaseError, type Pool, type PoolClient, type QueryResult } from 'pg';
 import { ApiError } from '../errors';
 
+const FOREIGN_KEY_VIOLATION = '23503';
 const INSUFFICIENT_PRIVILEGE = '42501';
 // Connection exception, transaction rollback, insufficient resources, object not in prerequisite
 // state (the database refuses connections), operator intervention (including statement_timeout).
@@ -21,6 +22,9 @@ export interface Queryable {
 export function throwDatabaseError(error: unknown): never {
   if (error instanceof DatabaseError && error.code === INSUFFICIENT_PRIVILEGE) {
     throw new ApiError('forbidden', 'the database refused the operation for this user');
+  }
+  if (error instanceof DatabaseError && error.code === FOREIGN_KEY_VIOLATION) {
+    throw new ApiError('not_found', `a row that ${error.table} refers to was deleted`);
   }
   if (error instanceof DatabaseError && error.constraint?.endsWith('_pkey')) {
     throw new ApiError('id_conflict', `id is already used by another row of ${error.table}`);

@@ -16,6 +16,7 @@ const DAILY_QUOTAS: Partial<Record<ResourceType, number>> = {
   report: 50,
   update: 50,
   claim: 10,
+  check_in: 100,
 };
 
 export interface CreationResult<Resource> {
