@@ -1,24 +1,23 @@
 import { notifyManager } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { type CachedStand, getCachedStands } from '../offline/cachedStands';
 
 /** Every cached stand, kept current as queries succeed and stands are evicted. */
 export function useCachedStands(): CachedStand[] {
   const { queryClient, getViewerCache } = useServices();
-  const [stands, setStands] = useState(() => getCachedStands(getViewerCache()));
+  const [cache, setCache] = useState(getViewerCache);
 
   useEffect(() => {
-    // Batched with the queries' own notifications, so that a response causes one render.
-    const updateStands = notifyManager.batchCalls(() =>
-      setStands(getCachedStands(getViewerCache())),
-    );
+    // getViewerCache returns a new object, which invalidates the memo. The update is batched with
+    // the queries' own notifications, so that a response causes one render.
+    const renewCache = notifyManager.batchCalls(() => setCache(getViewerCache()));
     return queryClient.getQueryCache().subscribe((event) => {
       if (event.type === 'updated' && event.action.type === 'success') {
-        updateStands();
+        renewCache();
       }
     });
   }, [queryClient, getViewerCache]);
 
-  return stands;
+  return useMemo(() => getCachedStands(cache), [cache]);
 }

@@ -43,7 +43,7 @@ export function getCachedStands({ queryClient, viewerId }: ViewerCache): CachedS
   for (const stand of responses.flatMap((response) => response.stands)) {
     // A summary has no goods, so it keeps those of an older detail for the offline search.
     const { goods, otherGoods } = standsById.get(stand.id) ?? {};
-    standsById.set(stand.id, { goods, otherGoods, ...stand });
+    standsById.set(stand.id, goods ? { goods, otherGoods, ...stand } : stand);
   }
   return [...standsById.values()];
 }

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { StandSummary } from '@wayside/core';
 import { memo, type ReactNode } from 'react';
 import { Card } from '../common/Card';
-import { Tag } from '../common/Tag';
 import { CategoryTags } from './CategoryTags';
 import {
   FreshnessText,
   LatestCheckInText,
   MatchedItemText,
   OpenStatusText,
+  PendingTag,
   StandHeading,
 } from './StandFacts';
 
@@ -36,11 +36,7 @@ export const StandCard = memo(({ stand, isPending }: StandCardProps): ReactNode 
       <MatchedItemText stand={stand} />
       <CategoryTags stand={stand} />
       <LatestCheckInText stand={stand} />
-      {isPending ? (
-        <Tag label="pending" icon="clock-outline" color="warning" />
-      ) : (
-        <FreshnessText stand={stand} variant="metadata" />
-      )}
+      {isPending ? <PendingTag /> : <FreshnessText stand={stand} variant="metadata" />}
     </Card>
   );
 });

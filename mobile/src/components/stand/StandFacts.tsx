@@ -9,6 +9,7 @@ import { describeMatchedItem } from '../../utils/goodsText';
 import { describeOpenStatus } from '../../utils/openStatusText';
 import { AppText } from '../common/AppText';
 import { IconText } from '../common/IconText';
+import { Tag } from '../common/Tag';
 
 // The one-line facts that cards, the summary sheet and Stand Detail share.
 
@@ -51,6 +52,10 @@ export function FreshnessText({
       {label}
     </AppText>
   );
+}
+
+export function PendingTag(): ReactNode {
+  return <Tag label="pending" icon="clock-outline" color="warning" />;
 }
 
 export function MatchedItemText({ stand }: FactProps): ReactNode {

@@ -1,0 +1,64 @@
+import type { Coordinates } from '@wayside/core';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRequestPosition, useUserCoordinates } from '../../hooks/useDevice';
+import { useExternalLinks } from '../../hooks/useExternalLinks';
+import { useShowToast } from '../../hooks/useToast';
+import { SPACING } from '../../styles/theme';
+import { IconButton } from '../common/IconButton';
+
+const FAILURE_TEXTS = {
+  denied: 'Allow location for Wayside to see stands near you.',
+  unavailable: 'Couldn’t find you. Check that location is turned on.',
+};
+
+/** Floats in the bottom left corner of its parent. */
+export function RecenterButton({
+  onLocate,
+}: {
+  onLocate: (coordinates: Coordinates) => void;
+}): ReactNode {
+  const requestPosition = useRequestPosition();
+  const hasPosition = useUserCoordinates() !== null;
+  const { openAppSettings } = useExternalLinks();
+  const showToast = useShowToast();
+  const [isLocating, setIsLocating] = useState(false);
+
+  async function locateUser(): Promise<void> {
+    setIsLocating(true);
+    const position = await requestPosition();
+    setIsLocating(false);
+    if (position.status === 'granted') {
+      onLocate(position.coordinates);
+      return;
+    }
+    showToast({
+      message: FAILURE_TEXTS[position.status],
+      actions: [
+        {
+          label: 'Settings',
+          onPress: () => {
+            void openAppSettings();
+          },
+        },
+      ],
+    });
+  }
+
+  return (
+    <IconButton
+      isFloating
+      icon={hasPosition ? 'crosshairs-gps' : 'crosshairs-question'}
+      label="Show my location"
+      color="accent"
+      aria-busy={isLocating}
+      disabled={isLocating}
+      onPress={locateUser}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { position: 'absolute', left: SPACING.md, bottom: SPACING.md },
+});
