@@ -61,6 +61,17 @@ CREATE INDEX ON stands (duplicate_of_id) WHERE duplicate_of_id IS NOT NULL;
 CREATE INDEX stands_pending_index ON stands (held_at, id) WHERE status = 'pending';
 CREATE INDEX stands_hidden_index ON stands (hidden_at, id) WHERE status = 'hidden';
 
+-- Like to_json, but with \u escapes for accents and curly quotes. One such character in a list
+-- makes Node decode and encode the whole list several times slower.
+CREATE FUNCTION format_escaped_json(value text) RETURNS text LANGUAGE sql STABLE
+RETURN (
+  SELECT string_agg(CASE
+    WHEN ascii(symbol) BETWEEN 128 AND 65535 THEN '\u' || lpad(to_hex(ascii(symbol)), 4, '0')
+    ELSE symbol
+  END, '')
+  FROM string_to_table(to_json(value)::text, NULL) symbol
+);
+
 -- Stores the API's StandSummary with the row, so that a list concatenates JSON instead of building it.
 CREATE FUNCTION set_stand_summary() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
@@ -80,7 +91,8 @@ DECLARE
   ));
 BEGIN
   -- jsonb prints a space after each separator. The name is the only value that can contain one.
-  NEW.summary = '{"name":' || to_json(NEW.name) || ',' || substr(replace(fields::text, ' ', ''), 2);
+  NEW.summary = '{"name":' || format_escaped_json(NEW.name) || ','
+    || substr(replace(fields::text, ' ', ''), 2);
   RETURN NEW;
 END $$;
 CREATE TRIGGER set_stand_summary BEFORE INSERT OR UPDATE ON stands

@@ -9,6 +9,13 @@ import { createRouter } from './routes';
 
 const MAX_JSON_BYTES = 100 * 1024;
 
+// These headers address Flash, Internet Explorer and removed browser features.
+const DISABLED_LEGACY_HEADERS = {
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 // A hidden stand must disappear at once, so responses are uncacheable unless a route says otherwise.
 function disableCaching(_request: Request, response: Response, next: NextFunction): void {
   response.setHeader('Cache-Control', 'no-store');
@@ -22,7 +29,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.disable('x-powered-by');
 
   app.use(createRequestLog(dependencies.logger));
-  app.use(helmet());
+  app.use(helmet(DISABLED_LEGACY_HEADERS));
   app.use(disableCaching);
   app.use(compression());
   app.use(createAuthentication(dependencies.database));

@@ -1,6 +1,9 @@
 import { Logger as JobLogger } from 'graphile-worker';
-import { type DestinationStream, type Logger, pino } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 import type { Config } from './config';
+
+const LOG_BUFFER_BYTES = 8192;
+const LOG_FLUSH_INTERVAL_MS = 100;
 
 // pino's default serializer copies every property; those of pg and nodemailer errors hold row
 // values and email addresses.
@@ -17,7 +20,19 @@ export function serializeError(error: unknown): object {
   };
 }
 
-export function createLogger(level: Config['logLevel'], destination?: DestinationStream): Logger {
+// Buffering saves a blocking write for each request. pino flushes the buffer when the process exits.
+function createStdoutDestination(): DestinationStream {
+  return pino.destination({
+    sync: false,
+    minLength: LOG_BUFFER_BYTES,
+    periodicFlush: LOG_FLUSH_INTERVAL_MS,
+  });
+}
+
+export function createLogger(
+  level: Config['logLevel'],
+  destination = createStdoutDestination(),
+): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }
 
