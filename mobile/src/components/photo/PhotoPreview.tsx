@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LocalImage } from '../../adapters';
 import { useAdapters } from '../../context/ServicesContext';
 import type { PhotoPicker } from '../../hooks/usePhotoPicker';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { layout } from '../../styles/layout';
 import { RADIUS } from '../../styles/theme';
 import type { PickedPhoto } from '../../utils/pickedPhoto';
@@ -16,7 +17,7 @@ interface PhotoPreviewProps extends Pick<ScreenProps, 'exit'> {
   picker: PhotoPicker;
   image: LocalImage;
   confirmLabel: string;
-  onConfirm: (photo: PickedPhoto) => unknown;
+  onConfirm: (photo: PickedPhoto) => Promise<void> | void;
 }
 
 /** Fills the screen with `image`, above its caption field, Retake and the confirm button. */
@@ -28,8 +29,10 @@ export function PhotoPreview({
   onConfirm,
 }: PhotoPreviewProps): ReactNode {
   const { PhotoView } = useAdapters();
-  const confirmPhoto = captionForm.handleSubmit(({ caption = null }) =>
-    onConfirm({ ...image, caption }),
+  const confirmPhoto = useSingleFlight(
+    captionForm.handleSubmit(async ({ caption = null }) => {
+      await onConfirm({ ...image, caption });
+    }),
   );
   return (
     <FormScreen
