@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../components/common/Screen';
+import { DisplayNameForm } from '../components/account/DisplayNameForm';
 
 export function EditNameScreen(): ReactNode {
-  return (
-    <Screen title="EditName" exit="close">
-      {null}
-    </Screen>
-  );
+  return <DisplayNameForm title="Your name" submitLabel="Save" />;
 }
