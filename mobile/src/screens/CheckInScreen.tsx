@@ -1,10 +1,66 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../components/common/Screen';
+import { CATEGORIES, type Category } from '@wayside/core';
+import { type ReactNode, useState } from 'react';
+import { AppText } from '../components/common/AppText';
+import { Button } from '../components/common/Button';
+import { ChipGroup } from '../components/common/Chip';
+import { Field } from '../components/common/Field';
+import { FormScreen } from '../components/common/FormScreen';
+import { Notice } from '../components/common/Notice';
+import { CategoryChips } from '../components/stand/CategoryChips';
+import { ButtonRow } from '../components/standDetail/ButtonRow';
+import { useAdapters } from '../context/ServicesContext';
+import { useSingleFlight } from '../hooks/useSingleFlight';
+import { useShowToast } from '../hooks/useToast';
+import { useEnqueueWrites } from '../hooks/useWriteQueue';
+import type { RootScreenProps } from '../navigation/routeParams';
 
-export function CheckInScreen(): ReactNode {
+export function CheckInScreen({ navigation, route }: RootScreenProps<'CheckIn'>): ReactNode {
+  const { categories: standCategories, id, name } = route.params.stand;
+  const { createUuid } = useAdapters();
+  const enqueueWrites = useEnqueueWrites();
+  const showToast = useShowToast();
+  const [seenCategories, setSeenCategories] = useState<Category[]>([]);
+
+  async function submitCheckIn(isOpen: boolean): Promise<void> {
+    const checkIn = { id: createUuid(), isOpen, categories: isOpen ? seenCategories : [] };
+    if (await enqueueWrites({ type: 'create_check_in', stand: { id, name }, checkIn })) {
+      navigation.goBack();
+      showToast({ message: 'Thanks for checking in.' });
+    }
+  }
+  const submitOpen = useSingleFlight(() => submitCheckIn(true));
+  const submitClosed = useSingleFlight(() => submitCheckIn(false));
+
   return (
-    <Screen title="CheckIn" exit="close">
-      {null}
-    </Screen>
+    <FormScreen
+      title="Check in"
+      headerAction={<Button variant="text" label="Skip" onPress={() => navigation.goBack()} />}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="outlined"
+            label="It was closed"
+            onPress={submitClosed}
+            testID="check-in-closed-button"
+          />
+          <Button label="It was open" onPress={submitOpen} testID="check-in-open-button" />
+        </ButtonRow>
+      }
+    >
+      <AppText variant="heading">{`Was ${name} open?`}</AppText>
+      <Field label="What did you see for sale? (optional)">
+        <ChipGroup>
+          <CategoryChips
+            options={[...new Set([...standCategories, ...CATEGORIES])]}
+            value={seenCategories}
+            onChange={setSeenCategories}
+          />
+        </ChipGroup>
+      </Field>
+      <Notice
+        icon="eye-off-outline"
+        text="Your check-in helps the next visitor. It never shows your name."
+      />
+    </FormScreen>
   );
 }
