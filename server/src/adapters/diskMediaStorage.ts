@@ -1,6 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import writeFileAtomic from 'write-file-atomic';
 import type { MediaStorage } from './mediaStorage';
 
 function ignoreMissingFile(error: NodeJS.ErrnoException): null {
@@ -15,7 +15,13 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
     async writeFile(key, data) {
       const filePath = path.join(mediaDirectory, key);
       await fs.mkdir(path.dirname(filePath), { recursive: true });
-      await writeFileAtomic(filePath, data);
+      const temporaryPath = `${filePath}.${randomUUID()}`;
+      try {
+        await fs.writeFile(temporaryPath, data, { flush: true });
+        await fs.rename(temporaryPath, filePath);
+      } finally {
+        await fs.rm(temporaryPath, { force: true });
+      }
     },
 
     readFile: (key) => fs.readFile(path.join(mediaDirectory, key)).catch(ignoreMissingFile),
