@@ -3,7 +3,6 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
 import { useUnreadBadge } from '../hooks/useFeed';
@@ -12,7 +11,7 @@ import { ExploreScreen } from '../screens/ExploreScreen';
 import { FollowingScreen } from '../screens/FollowingScreen';
 import { PlanScreen } from '../screens/PlanScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
-import { useTheme } from '../styles/themedStyles';
+import { createStylesHook, useTheme } from '../styles/themedStyles';
 import type { TabParams } from './routeParams';
 
 const TAB_BAR_HEIGHT = 58;
@@ -29,6 +28,7 @@ function createTabOptions(icon: IconName, testID: string): BottomTabNavigationOp
 }
 
 export function TabNavigator(): ReactNode {
+  const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const unreadBadge = useUnreadBadge();
@@ -61,7 +61,7 @@ export function TabNavigator(): ReactNode {
         options={{
           ...createTabOptions('bell-outline', 'following-tab'),
           tabBarBadge: unreadBadge,
-          tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors.onAccent },
+          tabBarBadgeStyle: styles.badge,
           tabBarAccessibilityLabel: unreadBadge && `Following, ${unreadBadge} unread`,
         }}
       />
@@ -74,7 +74,15 @@ export function TabNavigator(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   tabBar: { borderTopWidth: 1, elevation: 0 },
-  label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
-});
+  label: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  badge: {
+    end: -10,
+    fontFamily: 'System',
+    fontSize: 11,
+    fontWeight: '700',
+    color: colors.onAccent,
+    backgroundColor: colors.accent,
+  },
+}));

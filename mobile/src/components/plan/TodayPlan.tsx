@@ -16,6 +16,11 @@ import { PlanNotice } from './PlanNotice';
 import { PlanTotals } from './PlanTotals';
 import { StopList } from './StopList';
 
+const FOOTNOTE_TEXT = [
+  'Tap a stop’s number to mark it visited.',
+  `Times start now and allow ${MINUTES_PER_STOP} minutes a stop.`,
+].join('\n');
+
 interface TodayPlanProps {
   stops: PlanStop[];
   refetchStops: () => Promise<unknown>;
@@ -54,8 +59,7 @@ export function TodayPlan({ stops, refetchStops }: TodayPlanProps): ReactNode {
       {stops.length > 0 ? <StopList stops={stops} scrollRef={scrollRef} /> : <EmptyPlan />}
       {getRemainingStands(stops).length > 0 && (
         <AppText variant="metadata" isCentered>
-          Tap a stop’s number when you’ve visited it. Times assume you leave now and stay{' '}
-          {MINUTES_PER_STOP} minutes at each stop.
+          {FOOTNOTE_TEXT}
         </AppText>
       )}
     </Animated.ScrollView>

@@ -17,7 +17,7 @@ export function VisitedToggle({ stop, index }: { stop: PlanStop; index: number }
   function offerCheckIn({ id, name, categories }: PlannedStand): void {
     const stand = { id, name, categories };
     showToast({
-      message: 'Marked visited. Tell others what you saw?',
+      message: 'Visited. What did you find?',
       actions: [{ label: 'Check in', onPress: () => navigation.navigate('CheckIn', { stand }) }],
     });
   }
