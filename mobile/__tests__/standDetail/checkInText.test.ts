@@ -1,0 +1,52 @@
+import { subHours } from 'date-fns/subHours';
+import { describeCheckIn, summarizeCheckIns } from '../../src/utils/checkInText';
+
+const NOW = new Date(2027, 5, 20, 15);
+
+function buildCheckIn({ ageHours = 2, isOpen = true, categories = [] }) {
+  return { isOpen, categories, createdAt: subHours(NOW, ageHours).toISOString() };
+}
+
+function getLines(...checkInFields) {
+  return summarizeCheckIns(checkInFields.map(buildCheckIn), NOW).map((line) => line.text);
+}
+
+test.each([
+  [{ categories: ['eggs'] }, 'A visitor saw eggs 2 hours ago'],
+  [
+    { categories: ['baked_goods', 'other'] },
+    'A visitor saw baked goods and other goods 2 hours ago',
+  ],
+  [{ categories: [] }, 'A visitor found it open 2 hours ago'],
+  [{ isOpen: false }, 'A visitor found it closed 2 hours ago'],
+])('describes %j as "%s"', (fields, expectedText) => {
+  expect(describeCheckIn(buildCheckIn(fields), NOW)).toBe(expectedText);
+});
+
+test('counts the past week’s closed check-ins in one line', () => {
+  expect(getLines({ isOpen: false }, { ageHours: 24 }, { isOpen: false, ageHours: 72 })).toEqual([
+    '2 visitors found it closed this week',
+    'A visitor found it open yesterday',
+  ]);
+});
+
+test('does not count a closed check-in of 7 days ago as this week’s', () => {
+  expect(getLines({ isOpen: false }, { isOpen: false, ageHours: 7 * 24 })).toEqual([
+    'A visitor found it closed 2 hours ago',
+    'A visitor found it closed 7 days ago',
+  ]);
+});
+
+test('omits a cached check-in that is 14 days old', () => {
+  expect(getLines({ ageHours: 14 * 24 })).toEqual([]);
+});
+
+test('does not repeat a line', () => {
+  expect(getLines({ ageHours: 24 }, { ageHours: 25 })).toHaveLength(1);
+});
+
+test('keeps the three newest lines', () => {
+  const lines = getLines({ ageHours: 1 }, { ageHours: 2 }, { ageHours: 3 }, { ageHours: 4 });
+
+  expect(lines.at(-1)).toBe('A visitor found it open 3 hours ago');
+});
