@@ -1,7 +1,12 @@
-import { createRouter } from '../../src/routes';
-import { dependencies, setUpTestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/testServer';
 import { createRouteFixture } from './routeFixture';
-import { PROTECTED_ROUTES, PUBLIC_ROUTES, ROLES, sendRouteRequest } from './routeTable';
+import {
+  listRouterRoutes,
+  PROTECTED_ROUTES,
+  PUBLIC_ROUTES,
+  ROLES,
+  sendRouteRequest,
+} from './routeTable';
 
 const ACCESS_CASES = PROTECTED_ROUTES.flatMap(([route, allowedRoles, buildRequest]) =>
   ROLES.map((role) => {
@@ -18,13 +23,9 @@ const ACCESS_CASES = PROTECTED_ROUTES.flatMap(([route, allowedRoles, buildReques
 setUpTestServer();
 
 test('the protected and public tables together list every route of the router', () => {
-  const registeredRoutes = createRouter(dependencies).stack.flatMap(({ route }) =>
-    Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`),
-  );
-
   const listedRoutes = [...PROTECTED_ROUTES, ...PUBLIC_ROUTES].map(([route]) => route);
 
-  expect(listedRoutes.sort()).toEqual(registeredRoutes.sort());
+  expect(listedRoutes.sort()).toEqual(listRouterRoutes().sort());
 });
 
 test.each(ACCESS_CASES)(

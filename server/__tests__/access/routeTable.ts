@@ -1,5 +1,6 @@
+import { createRouter } from '../../src/routes';
 import { REASON } from '../support/moderation';
-import { requestAs, requestAsGuest } from '../support/testServer';
+import { dependencies, requestAs, requestAsGuest } from '../support/testServer';
 
 const ACTIVE_USERS = ['visitor', 'otherOwner', 'owner', 'moderator'];
 const ALL_USERS = [...ACTIVE_USERS, 'suspended'];
@@ -137,12 +138,28 @@ export const PROTECTED_ROUTES = [
   ],
 ];
 
-/** Sends the request of one row as `fixture.user`. */
-export function sendRouteRequest(fixture, route, buildRequest) {
-  const { user, stand, item, update, date, jpeg } = fixture;
+export function listRouterRoutes() {
+  return createRouter(dependencies).stack.flatMap(({ route }) =>
+    Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`),
+  );
+}
+
+export function describeRouteRequest(fixture, route, buildRequest) {
+  const { stand, item, update, date } = fixture;
   const { id = stand.id, query = {}, body, fields } = buildRequest?.(fixture) ?? {};
   const parameters = { id, standId: stand.id, itemId: item.id, updateId: update.id, date };
   const [method, pattern] = route.split(' ');
+  return { method, pattern, parameters, query, body, fields };
+}
+
+/** Sends the request of one row as `fixture.user`. */
+export function sendRouteRequest(fixture, route, buildRequest) {
+  const { user, jpeg } = fixture;
+  const { method, pattern, parameters, query, body, fields } = describeRouteRequest(
+    fixture,
+    route,
+    buildRequest,
+  );
   const path = pattern.replace(/:(\w+)/g, (_, name) => parameters[name]);
   const agent = user ? requestAs(user) : requestAsGuest();
   const request = agent[method.toLowerCase()](path).query(query);

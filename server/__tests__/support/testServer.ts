@@ -24,9 +24,9 @@ export const logLines: string[] = [];
 
 let httpServer;
 
-async function createDependencies(databaseName) {
+async function createDependencies(databaseName, template) {
   const config = parseConfig({
-    DATABASE_URL: await ensureDatabase(databaseName, process.env.TEST_TEMPLATE_DATABASE),
+    DATABASE_URL: await ensureDatabase(databaseName, template),
     SMTP_URL: 'smtp://127.0.0.1',
     MAIL_FROM: 'Wayside <hello@wayside.test>',
     AUTH_SECRET: randomBytes(32).toString('hex'),
@@ -68,11 +68,11 @@ async function resetState() {
 }
 
 /** Gives the test file its own database, media directory and HTTP server, emptied for each test. */
-export function setUpTestServer() {
+export function setUpTestServer({ template = process.env.TEST_TEMPLATE_DATABASE } = {}) {
   const databaseName = `${process.env.TEST_TEMPLATE_DATABASE}_${randomBytes(4).toString('hex')}`;
 
   beforeAll(async () => {
-    Object.assign(dependencies, await createDependencies(databaseName));
+    Object.assign(dependencies, await createDependencies(databaseName, template));
     httpServer = createApp(dependencies).listen(0, '127.0.0.1');
     await once(httpServer, 'listening');
   });

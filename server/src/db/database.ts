@@ -1,9 +1,10 @@
-import { Pool, TypeOverrides, types } from 'pg';
+import { type ClientConfig, Pool, TypeOverrides, types } from 'pg';
 import type { Logger } from 'pino';
+import { ApiError } from '../errors';
+import { CONNECTION_CONFIG, handleConnectionErrors } from './connections';
 import { createQueryable, type Queryable, throwDatabaseError } from './queryable';
 
 const POOL_SIZE = 10;
-const CONNECTION_TIMEOUT_MS = 5000;
 const REQUEST_STATEMENT_TIMEOUT_MS = 10_000;
 
 type Operation<Result> = (db: Queryable) => Promise<Result>;
@@ -28,19 +29,14 @@ typeOverrides.setTypeParser(types.builtins.DATE, (value) => value);
 typeOverrides.setTypeParser(types.builtins.TIMESTAMPTZ, (value) => new Date(value).toISOString());
 typeOverrides.setTypeParser(types.builtins.INT8, Number);
 
-function createPool(databaseUrl: string, logger: Logger, settings: string[]): Pool {
+function createPool(clientConfig: ClientConfig, logger: Logger, settings: string[]): Pool {
   const pool = new Pool({
-    connectionString: databaseUrl,
+    ...clientConfig,
     options: ['TimeZone=UTC', 'jit=off', ...settings].map((setting) => `-c ${setting}`).join(' '),
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
     types: typeOverrides,
   });
-  // An 'error' event without a listener ends the process. The pool emits it for an idle client. A
-  // checked-out client emits it itself and also rejects its next query, which reports the failure.
-  pool.on('error', (error) => logger.warn({ err: error }, 'idle database connection failed'));
-  pool.on('connect', (client) => client.on('error', () => {}));
+  handleConnectionErrors(pool, logger);
   return pool;
 }
 
@@ -54,18 +50,27 @@ async function runInTransaction<Result>(pool: Pool, operation: Operation<Result>
     await db.executeStatement('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => {
-      isConnectionBroken = true;
-    });
+    // Closing the connection also rolls back, without waiting for a server that may not respond.
+    isConnectionBroken = error instanceof ApiError && error.code === 'service_unavailable';
+    if (!isConnectionBroken) {
+      await client.query('ROLLBACK').catch(() => {
+        isConnectionBroken = true;
+      });
+    }
     throw error;
   } finally {
     client.release(isConnectionBroken);
   }
 }
 
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
-  const privilegedPool = createPool(databaseUrl, logger, []);
-  const restrictedPool = createPool(databaseUrl, logger, [
+export function createDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  timeouts: ClientConfig = {},
+): Database {
+  const clientConfig = { ...CONNECTION_CONFIG, ...timeouts, connectionString: databaseUrl };
+  const privilegedPool = createPool(clientConfig, logger, []);
+  const restrictedPool = createPool(clientConfig, logger, [
     'role=wayside_app',
     `statement_timeout=${REQUEST_STATEMENT_TIMEOUT_MS}`,
     // Planning a request's statement takes longer than running it.

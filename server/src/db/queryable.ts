@@ -1,11 +1,9 @@
 import { DatabaseError, type Pool, type PoolClient, type QueryResult } from 'pg';
 import { ApiError } from '../errors';
+import { isTransientError } from './connections';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const INSUFFICIENT_PRIVILEGE = '42501';
-// Connection exception, transaction rollback, insufficient resources, object not in prerequisite
-// state (the database refuses connections), operator intervention (including statement_timeout).
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|55|57)/;
 
 /** A pool or a transaction. Each function runs one SQL statement, prepared once per connection. */
 export interface Queryable {
@@ -29,8 +27,7 @@ export function throwDatabaseError(error: unknown): never {
   if (error instanceof DatabaseError && error.constraint?.endsWith('_pkey')) {
     throw new ApiError('id_conflict', `id is already used by another row of ${error.table}`);
   }
-  // pg reports a refused or lost connection with a plain Error.
-  if (!(error instanceof DatabaseError) || TRANSIENT_SQLSTATE_PATTERN.test(error.code ?? '')) {
+  if (isTransientError(error)) {
     throw new ApiError('service_unavailable', 'the database is unavailable', { cause: error });
   }
   throw error;
