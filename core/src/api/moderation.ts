@@ -16,6 +16,8 @@ export interface ModerationStand extends StandSummary {
   parkingNote: string | null;
   accessNote: string | null;
   status: StandStatus;
+  /** `reports` for a stand hidden automatically; `moderator` when only Restore brings it back. */
+  hiddenBy: 'reports' | 'moderator' | null;
   owners: ModerationUser[];
 }
 
@@ -52,8 +54,6 @@ export interface QueuedClaim extends Claim {
 
 /** Item of `GET /moderation/hidden`. */
 export interface HiddenStand extends ModerationStand {
-  /** `reports` for a stand hidden automatically; `moderator` when only Restore brings it back. */
-  hiddenBy: 'reports' | 'moderator';
   hiddenReason: string;
   hiddenAt: string;
 }

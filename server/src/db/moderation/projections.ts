@@ -13,6 +13,7 @@ const MODERATION_STAND_FIELDS = `
   'parkingNote', stand.parking_note,
   'accessNote', stand.access_note,
   'status', stand.status,
+  'hiddenBy', stand.hidden_by,
   'owners', ARRAY(
     SELECT json_build_object(${MODERATION_USER_FIELDS})
     FROM stand_owners JOIN users ON users.id = user_id
@@ -31,7 +32,6 @@ export const MODERATION_STAND_JSON = extendStandSummary(MODERATION_STAND_FIELDS)
 
 /** `HiddenStand` from `stands stand`. */
 export const HIDDEN_STAND_JSON = extendStandSummary(`${MODERATION_STAND_FIELDS},
-  'hiddenBy', stand.hidden_by,
   'hiddenReason', stand.hidden_reason,
   'hiddenAt', format_timestamp(stand.hidden_at)`);
 
