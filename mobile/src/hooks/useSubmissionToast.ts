@@ -2,18 +2,18 @@ import { useIsOnline } from './useDevice';
 import { useIsSessionExpired } from './useSession';
 import { useShowToast } from './useToast';
 
-function describeSubmission(isOnline: boolean, isSessionExpired: boolean): string {
+function describeQueuedWrite(isOnline: boolean, isSessionExpired: boolean): string | null {
   if (isSessionExpired) {
     return 'Saved on this phone — it will be sent when you sign in again.';
   }
-  return isOnline
-    ? 'Submitted — it will appear after checks.'
-    : 'Saved on this phone — it will be sent when you’re back online.';
+  return isOnline ? null : 'Saved on this phone — it will be sent when you’re back online.';
 }
 
-/** Returns the function that confirms a queued stand or photo. */
-export function useSubmissionToast(): () => void {
+/** Returns the function that confirms a submission, with `sentMessage` if it can be sent now. */
+export function useSubmissionToast(
+  sentMessage = 'Submitted — it will appear after checks.',
+): () => void {
   const showToast = useShowToast();
-  const message = describeSubmission(useIsOnline(), useIsSessionExpired());
+  const message = describeQueuedWrite(useIsOnline(), useIsSessionExpired()) ?? sentMessage;
   return () => showToast({ message });
 }

@@ -79,6 +79,8 @@ export function startCacheSync(services: AppServices): () => void {
       if (getViewerId(session) !== getViewerId(previousSession)) {
         removeOtherViewersData(getViewerCache());
         preferencesStore.setState(INITIAL_USER_PREFERENCES);
+        // An Undo action must not run as the next user.
+        services.interfaceStore.setState({ toast: null });
         void prefetchMissingCollections(services);
       } else if (session.token !== null && session.token !== previousSession.token) {
         // Stand details that were fetched while the session was expired are a guest's view.

@@ -24,6 +24,10 @@ export async function storeSentWrite(cache: ViewerCache, entry: QueueEntry): Pro
     if (name !== 'area') {
       storeOverlay(cache, name, entry);
     }
-    void queryClient.invalidateQueries({ queryKey });
+    const refetch = queryClient.invalidateQueries({ queryKey });
+    // No overlay can supply a photo's URLs, so its entry and local file stay until they arrive.
+    if (name === 'stand' && entry.write.type === 'upload_photo') {
+      await refetch;
+    }
   }
 }
