@@ -1,7 +1,7 @@
 import type { ContentReport, NewReport } from '@wayside/core';
 import type { Database } from '../db/database';
-import { lockSurvivingStand } from '../db/locks';
 import { isContentPublic } from '../db/moderation/content';
+import { acquireStandPairLock } from '../db/moderation/merges';
 import type { Queryable } from '../db/queryable';
 import { enqueueReportAlerts } from '../db/reportAlerts';
 import { findReport, insertReport } from '../db/reports';
@@ -22,10 +22,7 @@ async function lockOtherStand(db: Queryable, report: NewReport): Promise<string 
       `duplicateOfId must differ from targetId; received ${duplicateOfId}`,
     );
   }
-  // A concurrent merge locks the two stands in id order, so this transaction must too.
-  if (targetId < duplicateOfId) {
-    await lockSurvivingStand(db, targetId);
-  }
+  await acquireStandPairLock(db);
   return (await lockApprovedStand(db, duplicateOfId)).id;
 }
 

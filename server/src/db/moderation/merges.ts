@@ -1,15 +1,18 @@
+import { acquireAdvisoryLock } from '../locks';
 import type { Queryable } from '../queryable';
 
 /** The parameters `$1` and `$2` of every statement in this module. */
 export type MergePair = [duplicateId: string, targetId: string];
 
-/** Locks in id order, so that merges in opposite directions cannot deadlock. */
+/** Serializes merges and `duplicate` reports, which each lock two stands and could deadlock. */
+export function acquireStandPairLock(db: Queryable): Promise<void> {
+  return acquireAdvisoryLock(db, 'stand-pair');
+}
+
+/** Waits for the writes in progress on both stands. A plan edit locks its stands in id order too. */
 export async function lockMergePair(db: Queryable, pair: MergePair): Promise<void> {
-  // A merged stand is skipped because a concurrent merge of its target updates its row.
-  await db.executeStatement(
-    `SELECT FROM stands WHERE id IN ($1, $2) AND status <> 'merged' ORDER BY id FOR UPDATE`,
-    pair,
-  );
+  await acquireStandPairLock(db);
+  await db.executeStatement('SELECT FROM stands WHERE id IN ($1, $2) ORDER BY id FOR UPDATE', pair);
 }
 
 async function moveRows(db: Queryable, pair: MergePair, table: string): Promise<void> {
