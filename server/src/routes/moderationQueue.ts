@@ -1,5 +1,5 @@
-import { idSchema } from '@wayside/core';
-import type { Router } from 'express';
+import { idSchema, type Page } from '@wayside/core';
+import type { Response, Router } from 'express';
 import * as v from 'valibot';
 import {
   countQueueItems,
@@ -30,6 +30,13 @@ const TIMESTAMP_ORDERED_LISTS = {
 
 const reportPageSchema = createPageSchema(v.tuple([v.picklist([0, 1]), timestampSchema, idSchema]));
 
+/** `items` are JSON texts, which are sent without being parsed. */
+function sendJsonPage(response: Response, { items, nextCursor }: Page<string>): void {
+  response
+    .type('json')
+    .send(`{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`);
+}
+
 export function registerModerationQueueRoutes(router: Router, { database }: Dependencies): void {
   router.get('/moderation/counts', async (request, response) => {
     requireModerator(request);
@@ -39,14 +46,14 @@ export function registerModerationQueueRoutes(router: Router, { database }: Depe
   for (const [name, listItems] of Object.entries(TIMESTAMP_ORDERED_LISTS)) {
     router.get(`/moderation/${name}`, async (request, response) => {
       requireModerator(request);
-      response.json(await listItems(database.privileged, parsePageRequest(request)));
+      sendJsonPage(response, await listItems(database.privileged, parsePageRequest(request)));
     });
   }
 
   router.get('/moderation/reports', async (request, response) => {
     requireModerator(request);
     const page = parseInput(reportPageSchema, request.query);
-    response.json(await listOpenReports(database.privileged, page));
+    sendJsonPage(response, await listOpenReports(database.privileged, page));
   });
 
   router.get('/moderation/stands/:id', async (request, response) => {

@@ -1,14 +1,6 @@
-// Each list selects the rows of one page from an index, and builds JSON only for those rows.
-import type {
-  HeldItem,
-  HiddenStand,
-  ModerationCounts,
-  ModerationStand,
-  Page,
-  QueuedClaim,
-  QueuedReport,
-  SuspendedUser,
-} from '@wayside/core';
+// Each list selects the rows of one page from an index, and returns each item as JSON text.
+// LIMIT is a subquery because, with a plain parameter, PostgreSQL plans the statement on every call.
+import type { ModerationCounts, ModerationStand, Page } from '@wayside/core';
 import { CLAIM_FIELDS } from '../claims';
 import { createPage, type PageRequest, type PageRow, type TimestampCursor } from '../pagination';
 import { PHOTO_JSON } from '../projections';
@@ -48,23 +40,23 @@ export function countQueueItems(db: Queryable): Promise<ModerationCounts> {
   );
 }
 
-/** Oldest first. */
+/** Lists `HeldItem`: oldest first. */
 export async function listHeldItems(
   db: Queryable,
   { limit, cursor = MIN_CURSOR }: PageRequest,
-): Promise<Page<HeldItem>> {
-  const rows = await db.queryRows<PageRow<HeldItem>>(
+): Promise<Page<string>> {
+  const rows = await db.queryRows<PageRow<string>>(
     `SELECT json_build_object(
          'id', held.id,
          'itemType', held.type,
          'checkReason', held.check_reason,
          'heldAt', format_timestamp(held.held_at),
          ${buildSubjectFields({ type: 'held.type', id: 'held.id', duplicateOfId: 'held.duplicate_of_id' })}
-       ) AS item,
+       )::text AS item,
        json_build_array(format_timestamp(held.held_at), held.id) AS cursor
      FROM (
        SELECT * FROM ${ALL_CONTENT} WHERE ${IS_HELD} AND (held_at, id) > ($1, $2)
-       ORDER BY held_at, id LIMIT $3
+       ORDER BY held_at, id LIMIT (SELECT $3::integer)
      ) held
      JOIN stands stand ON stand.id = held.stand_id
      ORDER BY held.held_at, held.id`,
@@ -73,12 +65,12 @@ export async function listHeldItems(
   return createPage(rows, limit);
 }
 
-/** Oldest first. */
+/** Lists `QueuedClaim`: oldest first. */
 export async function listPendingClaims(
   db: Queryable,
   { limit, cursor = MIN_CURSOR }: PageRequest,
-): Promise<Page<QueuedClaim>> {
-  const rows = await db.queryRows<PageRow<QueuedClaim>>(
+): Promise<Page<string>> {
+  const rows = await db.queryRows<PageRow<string>>(
     `SELECT json_build_object(${CLAIM_FIELDS},
          'stand', (SELECT ${MODERATION_STAND_JSON} FROM stands stand WHERE id = claim.stand_id),
          'claimant', (
@@ -87,21 +79,21 @@ export async function listPendingClaims(
          'proofPhoto', (
            SELECT ${PHOTO_JSON} FROM photos photo WHERE claim_id = claim.id AND status <> 'rejected'
          )
-       ) AS item,
+       )::text AS item,
        json_build_array(format_timestamp(created_at), id) AS cursor
      FROM claims claim WHERE status = 'pending' AND (created_at, id) > ($1, $2)
-     ORDER BY created_at, id LIMIT $3`,
+     ORDER BY created_at, id LIMIT (SELECT $3::integer)`,
     [...cursor, limit + 1],
   );
   return createPage(rows, limit);
 }
 
-/** `private` and `unsafe` first, then oldest first. */
+/** Lists `QueuedReport`: `private` and `unsafe` first, then oldest first. */
 export async function listOpenReports(
   db: Queryable,
   { limit, cursor = [0, ...MIN_CURSOR] }: PageRequest<ReportCursor>,
-): Promise<Page<QueuedReport>> {
-  const rows = await db.queryRows<PageRow<QueuedReport>>(
+): Promise<Page<string>> {
+  const rows = await db.queryRows<PageRow<string>>(
     `SELECT json_build_object(${REPORT_FIELDS},
          ${buildSubjectFields({
            type: 'report.target_type',
@@ -112,11 +104,11 @@ export async function listOpenReports(
            SELECT count(*) FROM reports
            WHERE target_id = report.target_id AND target_type = report.target_type AND status = 'open'
          )
-       ) AS item,
+       )::text AS item,
        json_build_array(report.priority, format_timestamp(report.created_at), report.id) AS cursor
      FROM (
        SELECT * FROM reports WHERE status = 'open' AND (priority, created_at, id) > ($1, $2, $3)
-       ORDER BY priority, created_at, id LIMIT $4
+       ORDER BY priority, created_at, id LIMIT (SELECT $4::integer)
      ) report
      JOIN stands stand ON stand.id = report.stand_id
      ORDER BY report.priority, report.created_at, report.id`,
@@ -125,34 +117,34 @@ export async function listOpenReports(
   return createPage(rows, limit);
 }
 
-/** Most recently hidden first. */
+/** Lists `HiddenStand`: most recently hidden first. */
 export async function listHiddenStands(
   db: Queryable,
   { limit, cursor = MAX_CURSOR }: PageRequest,
-): Promise<Page<HiddenStand>> {
-  const rows = await db.queryRows<PageRow<HiddenStand>>(
-    `SELECT ${HIDDEN_STAND_JSON} AS item,
+): Promise<Page<string>> {
+  const rows = await db.queryRows<PageRow<string>>(
+    `SELECT ${HIDDEN_STAND_JSON}::text AS item,
        json_build_array(format_timestamp(hidden_at), id) AS cursor
      FROM stands stand WHERE status = 'hidden' AND (hidden_at, id) < ($1, $2)
-     ORDER BY hidden_at DESC, id DESC LIMIT $3`,
+     ORDER BY hidden_at DESC, id DESC LIMIT (SELECT $3::integer)`,
     [...cursor, limit + 1],
   );
   return createPage(rows, limit);
 }
 
-/** Most recently suspended first. */
+/** Lists `SuspendedUser`: most recently suspended first. */
 export async function listSuspendedUsers(
   db: Queryable,
   { limit, cursor = MAX_CURSOR }: PageRequest,
-): Promise<Page<SuspendedUser>> {
-  const rows = await db.queryRows<PageRow<SuspendedUser>>(
+): Promise<Page<string>> {
+  const rows = await db.queryRows<PageRow<string>>(
     `SELECT json_build_object(${MODERATION_USER_FIELDS},
          'suspensionReason', suspension_reason,
          'suspendedAt', format_timestamp(suspended_at)
-       ) AS item,
+       )::text AS item,
        json_build_array(format_timestamp(suspended_at), id) AS cursor
      FROM users WHERE suspended_at IS NOT NULL AND (suspended_at, id) < ($1, $2)
-     ORDER BY suspended_at DESC, id DESC LIMIT $3`,
+     ORDER BY suspended_at DESC, id DESC LIMIT (SELECT $3::integer)`,
     [...cursor, limit + 1],
   );
   return createPage(rows, limit);
