@@ -11,9 +11,26 @@ CREATE TABLE goods_items (
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
   -- Orders a stand's items, including those inserted by one statement.
   created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
+  summary json NOT NULL,
   CHECK ((season_start IS NULL) = (season_end IS NULL))
 );
 CREATE INDEX ON goods_items (stand_id, created_at);
+
+-- Stores the API's GoodsItem with the row, because a search returns one for each stand.
+CREATE FUNCTION set_goods_item_summary() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  SELECT '{"name":' || format_escaped_json(NEW.name) || ',' || substr(to_json(fields)::text, 2)
+  INTO NEW.summary
+  FROM (
+    SELECT NEW.id, NEW.category, NEW.in_stock AS "inStock", NEW.note,
+      NEW.season_start AS "seasonStart", NEW.season_end AS "seasonEnd",
+      format_timestamp(NEW.stock_updated_at) AS "stockUpdatedAt",
+      format_timestamp(NEW.updated_at) AS "updatedAt"
+  ) fields;
+  RETURN NEW;
+END $$;
+CREATE TRIGGER set_goods_item_summary BEFORE INSERT OR UPDATE ON goods_items
+  FOR EACH ROW EXECUTE FUNCTION set_goods_item_summary();
 
 -- Copies what lists and search need from a stand's items to its row, once per statement.
 CREATE FUNCTION refresh_stand_goods() RETURNS trigger

@@ -59,7 +59,7 @@ function buildSummarySql(
   const dayOfYear = bindParameter(localTime.dayOfYear);
   // An item matches by itself, or supplies the words that the name lacks, as in "miller eggs".
   return `coalesce((
-    SELECT left(stand.summary::text, -1) || ',"matchedItem":' || ${GOODS_ITEM_JSON} || '}'
+    SELECT '{"matchedItem":' || ${GOODS_ITEM_JSON} || ',' || right(stand.summary::text, -1)
     FROM searchable_goods_items item
     WHERE item.stand_id = stand.id AND (
       item.name_vector @@ ${query}

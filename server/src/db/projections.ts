@@ -1,17 +1,7 @@
 // SQL expressions that build the API's JSON types. Each reads the table alias named in its comment.
 
 /** `GoodsItem` from `goods_items item`. */
-export const GOODS_ITEM_JSON = `json_build_object(
-  'id', item.id,
-  'name', item.name,
-  'category', item.category,
-  'inStock', item.in_stock,
-  'note', item.note,
-  'seasonStart', item.season_start,
-  'seasonEnd', item.season_end,
-  'stockUpdatedAt', format_timestamp(item.stock_updated_at),
-  'updatedAt', format_timestamp(item.updated_at)
-)`;
+export const GOODS_ITEM_JSON = 'item.summary';
 
 /** `Photo` from `photos photo`. */
 export const PHOTO_JSON = `json_build_object(
