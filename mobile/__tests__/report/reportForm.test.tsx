@@ -99,6 +99,18 @@ describe('a duplicate', () => {
     expect(await screen.findByTestId('nearby-stand-picker')).not.toHaveTextContent(/Hollow Farm/);
   });
 
+  test('can be of a stand beyond the nearest five', async () => {
+    const { api } = await renderReport();
+    const nearStands = Array.from({ length: 5 }, () => buildStand());
+    const farStand = buildStand({ name: 'Quarry Road Flowers', lat: STAND.lat + 0.02 });
+    api.setResponse('GET /stands', buildPage([...nearStands, farStand]));
+    await pressControl('radio', 'Duplicate');
+
+    await pressButton('Show more stands');
+
+    expect(screen.getByRole('radio', { name: farStand.name })).toBeOnTheScreen();
+  });
+
   test('is sent with the chosen stand', async () => {
     const { api } = await renderReport();
 

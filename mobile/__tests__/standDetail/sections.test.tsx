@@ -39,12 +39,12 @@ test('shows an item’s note, stock and the age of its stock flag', async () => 
   );
 });
 
-test('shows when an item sold out', async () => {
+test('shows the age of an out-of-stock flag', async () => {
   const item = buildGoodsItem({ inStock: false, stockUpdatedAt: TWO_HOURS_EARLIER });
 
   await renderStand({ goods: [item] });
 
-  expect(screen.getByTestId('goods-item')).toHaveTextContent(/Sold out 2 hours ago.*Out of stock/);
+  expect(screen.getByTestId('goods-item')).toHaveTextContent(/As of 2 hours ago.*Out of stock/);
 });
 
 test('replaces the stock flag of an item that is out of season', async () => {
@@ -54,6 +54,14 @@ test('replaces the stock flag of an item that is out of season', async () => {
 
   expect(screen.getByText('Back in November')).toBeOnTheScreen();
   expect(screen.queryByText('In stock')).toBeNull();
+});
+
+test('lists items that are out of season last', async () => {
+  const seasonalItem = buildGoodsItem({ seasonStart: '2000-11-01', seasonEnd: '2000-03-31' });
+
+  await renderStand({ goods: [seasonalItem, buildGoodsItem({ name: 'Rhubarb' })] });
+
+  expect(screen.getAllByTestId('goods-item')[0]).toHaveTextContent(/Rhubarb/);
 });
 
 test('shows the categories and other goods of a stand without items', async () => {

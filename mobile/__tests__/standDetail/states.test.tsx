@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
-import { buildPage, buildStand, buildStandDetail, buildUser } from '../support/builders';
+import {
+  buildPage,
+  buildPhoto,
+  buildStand,
+  buildStandDetail,
+  buildUser,
+} from '../support/builders';
 import { buildErrorResponse, createFakeApi, withholdResponse } from '../support/fakeApi';
 import { renderScreen, setOnline } from '../support/renderScreen';
 import { pressButton, renderStand } from './renderStand';
@@ -76,6 +82,16 @@ test('explains that a merged stand opened its target', async () => {
   await renderWithResponse(buildStandDetail());
 
   expect(await screen.findByText(/merged into this listing/)).toBeOnTheScreen();
+});
+
+test('opens the photo of a merged stand offline', async () => {
+  const { adapters } = await renderWithResponse(buildStandDetail({ photos: [buildPhoto()] }));
+  await screen.findByText('Before you go');
+  await setOnline(adapters, false);
+
+  await pressButton('Open photo 1 of 1');
+
+  expect(screen.getByTestId('photo-viewer')).toBeOnTheScreen();
 });
 
 test('offers no visitor actions on a pending stand', async () => {

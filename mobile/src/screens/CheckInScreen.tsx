@@ -10,7 +10,7 @@ import { CategoryChips } from '../components/stand/CategoryChips';
 import { ButtonRow } from '../components/standDetail/ButtonRow';
 import { useAdapters } from '../context/ServicesContext';
 import { useSingleFlight } from '../hooks/useSingleFlight';
-import { useShowToast } from '../hooks/useToast';
+import { useSubmissionToast } from '../hooks/useSubmissionToast';
 import { useEnqueueWrites } from '../hooks/useWriteQueue';
 import type { RootScreenProps } from '../navigation/routeParams';
 
@@ -18,14 +18,14 @@ export function CheckInScreen({ navigation, route }: RootScreenProps<'CheckIn'>)
   const { categories: standCategories, id, name } = route.params.stand;
   const { createUuid } = useAdapters();
   const enqueueWrites = useEnqueueWrites();
-  const showToast = useShowToast();
+  const showSubmissionToast = useSubmissionToast('Thanks for checking in.');
   const [seenCategories, setSeenCategories] = useState<Category[]>([]);
 
   async function submitCheckIn(isOpen: boolean): Promise<void> {
     const checkIn = { id: createUuid(), isOpen, categories: isOpen ? seenCategories : [] };
     if (await enqueueWrites({ type: 'create_check_in', stand: { id, name }, checkIn })) {
       navigation.goBack();
-      showToast({ message: 'Thanks for checking in.' });
+      showSubmissionToast();
     }
   }
   const submitOpen = useSingleFlight(() => submitCheckIn(true));
@@ -34,6 +34,7 @@ export function CheckInScreen({ navigation, route }: RootScreenProps<'CheckIn'>)
   return (
     <FormScreen
       title="Check in"
+      exit="none"
       headerAction={<Button variant="text" label="Skip" onPress={() => navigation.goBack()} />}
       footer={
         <ButtonRow>

@@ -12,7 +12,7 @@ import { useAdapters } from '../context/ServicesContext';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import { useEnqueueWithPhoto } from '../hooks/useEnqueueWithPhoto';
 import { useSingleFlight } from '../hooks/useSingleFlight';
-import { useShowToast } from '../hooks/useToast';
+import { useSubmissionToast } from '../hooks/useSubmissionToast';
 import type { RootScreenProps } from '../navigation/routeParams';
 import { layout } from '../styles/layout';
 import type { PickedPhoto } from '../utils/pickedPhoto';
@@ -21,7 +21,7 @@ export function ClaimScreen({ route }: RootScreenProps<'Claim'>): ReactNode {
   const { stand } = route.params;
   const { createUuid } = useAdapters();
   const enqueueWithPhoto = useEnqueueWithPhoto();
-  const showToast = useShowToast();
+  const showSubmissionToast = useSubmissionToast('Claim submitted — a moderator will review it.');
   const [proofPhoto, setProofPhoto] = useState<PickedPhoto | null>(null);
   const { control, formState, handleSubmit } = useForm({
     resolver: valibotResolver(newClaimSchema),
@@ -34,7 +34,7 @@ export function ClaimScreen({ route }: RootScreenProps<'Claim'>): ReactNode {
     const photoTarget = { stand, claimId: claim.id };
     if (await enqueueWithPhoto([{ type: 'create_claim', stand, claim }], proofPhoto, photoTarget)) {
       closeScreen();
-      showToast({ message: 'Claim saved. Follow its status in My submissions.' });
+      showSubmissionToast();
     }
   }
   const submitForm = useSingleFlight(handleSubmit(submitClaim));

@@ -16,34 +16,43 @@ export function isRecentCheckIn({ createdAt }: CheckIn, now: Date): boolean {
   return differenceInDays(now, createdAt) < RECENT_CHECK_IN_DAYS;
 }
 
-/** Returns "A visitor saw eggs 2 hours ago" or "A visitor found it closed yesterday". */
-export function describeCheckIn({ isOpen, categories, createdAt }: CheckIn, now: Date): string {
-  const age = formatAge(createdAt, now);
+function describeObservation({ isOpen, categories }: CheckIn): string {
   if (!isOpen || categories.length === 0) {
-    return `A visitor found it ${isOpen ? 'open' : 'closed'} ${age}`;
+    return `found it ${isOpen ? 'open' : 'closed'}`;
   }
   const goodsNames = categories.map((category) =>
     category === 'other' ? 'other goods' : CATEGORY_LABELS[category].toLowerCase(),
   );
-  return `A visitor saw ${joinWords(goodsNames)} ${age}`;
+  return `saw ${joinWords(goodsNames)}`;
+}
+
+/** Returns "A visitor saw eggs 2 hours ago" or "A visitor found it closed yesterday". */
+export function describeCheckIn(checkIn: CheckIn, now: Date): string {
+  return `A visitor ${describeObservation(checkIn)} ${formatAge(checkIn.createdAt, now)}`;
+}
+
+function isFirstWithObservation(checkIn: CheckIn, index: number, checkIns: CheckIn[]): boolean {
+  const observation = describeObservation(checkIn);
+  return checkIns.findIndex((other) => describeObservation(other) === observation) === index;
 }
 
 /**
- * Returns the first distinct lines for `checkIns`, which are newest first. The past week's closed
- * check-ins share one line: "2 visitors found it closed this week".
+ * Returns a line for each of the latest distinct observations in `checkIns`, which are newest first.
+ * The past week's closed check-ins are counted: "2 visitors found it closed this week".
  */
 export function summarizeCheckIns(checkIns: CheckIn[], now: Date): CheckInLine[] {
-  const recentCheckIns = checkIns.filter((checkIn) => isRecentCheckIn(checkIn, now));
-  const closedCheckIns = recentCheckIns.filter(
+  const closedCount = checkIns.filter(
     ({ isOpen, createdAt }) => !isOpen && differenceInDays(now, createdAt) < DAYS_PER_WEEK,
-  );
-  const linesByText = new Map<string, CheckInLine>();
-  for (const checkIn of recentCheckIns) {
-    const isGrouped = closedCheckIns.length > 1 && closedCheckIns.includes(checkIn);
-    const text = isGrouped
-      ? `${closedCheckIns.length} visitors found it closed this week`
-      : describeCheckIn(checkIn, now);
-    linesByText.set(text, { text, isOpen: checkIn.isOpen });
-  }
-  return [...linesByText.values()].slice(0, MAX_SUMMARY_LINES);
+  ).length;
+  return checkIns
+    .filter((checkIn) => isRecentCheckIn(checkIn, now))
+    .filter(isFirstWithObservation)
+    .slice(0, MAX_SUMMARY_LINES)
+    .map((checkIn) => ({
+      isOpen: checkIn.isOpen,
+      text:
+        !checkIn.isOpen && closedCount > 1
+          ? `${closedCount} visitors found it closed this week`
+          : describeCheckIn(checkIn, now),
+    }));
 }

@@ -21,7 +21,7 @@ export function describeMatchedItem(item: GoodsItem, now: Date): StatusText {
     : { text: `${item.name} · out of stock ${age}`, color: 'danger' };
 }
 
-/** Returns how old the stock flag is, such as "Confirmed 2 hours ago" or "Sold out yesterday". */
+/** Returns how old the stock flag is, such as "Confirmed 2 hours ago" or "As of yesterday". */
 export function describeStockAge({ inStock, stockUpdatedAt }: GoodsItem, now: Date): string {
-  return `${inStock ? 'Confirmed' : 'Sold out'} ${formatAge(stockUpdatedAt, now)}`;
+  return `${inStock ? 'Confirmed' : 'As of'} ${formatAge(stockUpdatedAt, now)}`;
 }

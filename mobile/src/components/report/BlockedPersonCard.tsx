@@ -6,7 +6,7 @@ import { useShowToast } from '../../hooks/useToast';
 import { useEnqueueWrites } from '../../hooks/useWriteQueue';
 import { formatAge } from '../../utils/timeText';
 import { Button } from '../common/Button';
-import { Card } from '../common/Card';
+import { RowGroup } from '../account/RowGroup';
 import { ListRow } from '../common/ListRow';
 
 export function BlockedPersonCard({ block }: { block: Block }): ReactNode {
@@ -23,7 +23,7 @@ export function BlockedPersonCard({ block }: { block: Block }): ReactNode {
   });
 
   return (
-    <Card testID="blocked-person">
+    <RowGroup>
       <ListRow
         icon="account-cancel-outline"
         label={name}
@@ -37,6 +37,6 @@ export function BlockedPersonCard({ block }: { block: Block }): ReactNode {
           />
         }
       />
-    </Card>
+    </RowGroup>
   );
 }

@@ -1,8 +1,7 @@
 import { REPORT_REASONS, type ReportReason } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { REPORT_REASON_TEXT } from '../../utils/reportText';
-import { Card } from '../common/Card';
-import { DividedList } from '../common/DividedList';
+import { RowGroup } from '../account/RowGroup';
 import { Field } from '../common/Field';
 import type { IconName } from '../common/Icon';
 import { RadioRow } from '../common/RadioRow';
@@ -24,20 +23,18 @@ interface ReasonFieldProps {
 export function ReasonField({ value, error, onChange }: ReasonFieldProps): ReactNode {
   return (
     <Field label="What’s wrong?" error={error}>
-      <Card>
-        <DividedList>
-          {REPORT_REASONS.map((reason) => (
-            <RadioRow
-              key={reason}
-              {...REPORT_REASON_TEXT[reason]}
-              icon={REASON_ICONS[reason]}
-              isSelected={reason === value}
-              onPress={() => onChange(reason)}
-              testID={`report-reason-${reason}`}
-            />
-          ))}
-        </DividedList>
-      </Card>
+      <RowGroup>
+        {REPORT_REASONS.map((reason) => (
+          <RadioRow
+            key={reason}
+            {...REPORT_REASON_TEXT[reason]}
+            icon={REASON_ICONS[reason]}
+            isSelected={reason === value}
+            onPress={() => onChange(reason)}
+            testID={`report-reason-${reason}`}
+          />
+        ))}
+      </RowGroup>
     </Field>
   );
 }

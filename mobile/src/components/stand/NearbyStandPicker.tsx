@@ -1,13 +1,14 @@
 import { calculateDistanceMeters, type Coordinates, type StandSummary } from '@wayside/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useDevice';
 import { useNearbyStands } from '../../hooks/useNearbyStands';
 import { usePreference } from '../../hooks/usePreference';
 import { removeById } from '../../offline/overlays/collections';
 import type { StandReference } from '../../offline/writes';
 import { formatDistance } from '../../utils/distanceText';
-import { Card } from '../common/Card';
-import { DividedList } from '../common/DividedList';
+import { RowGroup } from '../account/RowGroup';
+import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { LoadingIndicator } from '../common/QueryFallback';
 import { RadioRow } from '../common/RadioRow';
@@ -15,7 +16,7 @@ import { CATEGORY_ICONS } from './categoryIcons';
 
 // An imported listing can be placed at its town's center, several kilometers from the stand.
 const SEARCH_RADIUS_METERS = 10_000;
-const MAX_OPTIONS = 10;
+const PAGE_SIZE = 5;
 
 interface NearbyStandPickerProps {
   stand: StandReference & Coordinates;
@@ -32,7 +33,8 @@ export function NearbyStandPicker({
   const isOnline = useIsOnline();
   const [distanceUnit] = usePreference('distanceUnit');
   const { stands, isLoading } = useNearbyStands(stand, SEARCH_RADIUS_METERS);
-  const options = removeById(stands, stand.id).slice(0, MAX_OPTIONS);
+  const options = removeById(stands, stand.id);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   if (options.length === 0) {
     const emptyText = isOnline
@@ -41,9 +43,9 @@ export function NearbyStandPicker({
     return isLoading ? <LoadingIndicator /> : <Notice text={emptyText} />;
   }
   return (
-    <Card testID="nearby-stand-picker">
-      <DividedList>
-        {options.map((option) => (
+    <View testID="nearby-stand-picker">
+      <RowGroup>
+        {options.slice(0, visibleCount).map((option) => (
           <RadioRow
             key={option.id}
             icon={CATEGORY_ICONS[option.categories[0] ?? 'other']}
@@ -53,7 +55,14 @@ export function NearbyStandPicker({
             onPress={() => onSelect(option)}
           />
         ))}
-      </DividedList>
-    </Card>
+        {options.length > visibleCount && (
+          <Button
+            variant="text"
+            label="Show more stands"
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          />
+        )}
+      </RowGroup>
+    </View>
   );
 }

@@ -1,19 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useQueueEntryActions } from '../../hooks/useQueueEntryActions';
 import { useUnsentContentEntry } from '../../hooks/useUnsentContent';
 import type { QueueEntry } from '../../offline/writes';
 import { layout } from '../../styles/layout';
+import { RADIUS, SPACING } from '../../styles/theme';
+import { createStylesHook } from '../../styles/themedStyles';
 import type { StandContent } from '../../utils/standPhotos';
 import { Button } from '../common/Button';
+import { IconText } from '../common/IconText';
 import { Tag } from '../common/Tag';
 
 function DraftStatus({ entry }: { entry: QueueEntry }): ReactNode {
+  const styles = useStyles();
   const { retryUpload } = useQueueEntryActions(entry);
   return (
     <View style={styles.draft}>
-      <Tag label="Draft · not sent" icon="alert-circle-outline" color="danger" />
-      <Button label="Retry" onPress={retryUpload} />
+      <IconText text="Draft · not sent" icon="alert-circle-outline" color="danger" />
+      <Button variant="text" label="Retry" onPress={retryUpload} />
     </View>
   );
 }
@@ -34,4 +38,13 @@ export function ContentStatus({ content }: { content: StandContent }): ReactNode
   return <Tag label={label} icon="clock-outline" color="warning" />;
 }
 
-const styles = StyleSheet.create({ draft: { ...layout.wrappingRow, pointerEvents: 'box-none' } });
+const useStyles = createStylesHook((colors) => ({
+  draft: {
+    ...layout.wrappingRow,
+    alignSelf: 'flex-start',
+    paddingLeft: 12,
+    paddingRight: SPACING.xs,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useClaimStatus } from '../../hooks/useClaimStatus';
 import { useOpenReport } from '../../hooks/useOpenReport';
 import { useRunSignedIn } from '../../hooks/useRunSignedIn';
-import { Card } from '../common/Card';
-import { DividedList } from '../common/DividedList';
+import { RowGroup } from '../account/RowGroup';
 import { ListRow } from '../common/ListRow';
 
 function ClaimRow({ stand: { id, name } }: { stand: StandDetail }): ReactNode {
@@ -45,16 +44,14 @@ function ClaimRow({ stand: { id, name } }: { stand: StandDetail }): ReactNode {
 export function ListingActionsCard({ stand }: { stand: StandDetail }): ReactNode {
   const openReport = useOpenReport(stand);
   return (
-    <Card>
-      <DividedList>
-        {!stand.isOwner && <ClaimRow stand={stand} />}
-        <ListRow
-          icon="flag-outline"
-          label="Report a problem"
-          description="Tell a moderator what’s wrong."
-          onPress={() => openReport('stand', stand.id)}
-        />
-      </DividedList>
-    </Card>
+    <RowGroup>
+      {!stand.isOwner && <ClaimRow stand={stand} />}
+      <ListRow
+        icon="flag-outline"
+        label="Report a problem"
+        description="Tell a moderator what’s wrong."
+        onPress={() => openReport('stand', stand.id)}
+      />
+    </RowGroup>
   );
 }

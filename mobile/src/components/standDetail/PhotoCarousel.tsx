@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { StandDetail } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOpenPhoto } from '../../hooks/useOpenPhoto';
 import { useUnsentUploads } from '../../hooks/useUnsentContent';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/theme';
@@ -19,7 +19,7 @@ export const CAROUSEL_HEIGHT = 210;
 
 export function PhotoCarousel({ stand }: { stand: StandDetail }): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openPhoto = useOpenPhoto();
   const { width } = useWindowDimensions();
   const height = CAROUSEL_HEIGHT + useSafeAreaInsets().top;
   const photos = getGalleryPhotos(stand, useUnsentUploads());
@@ -33,6 +33,8 @@ export function PhotoCarousel({ stand }: { stand: StandDetail }): ReactNode {
   }
   return (
     <FlatList
+      // A new first photo resets the scroll position, so that its uploader sees it.
+      key={photos[0]?.id}
       horizontal
       pagingEnabled
       showsHorizontalScrollIndicator={false}
@@ -48,9 +50,7 @@ export function PhotoCarousel({ stand }: { stand: StandDetail }): ReactNode {
         <View style={{ width, height }}>
           <Touchable
             aria-label={`Open photo ${index + 1} of ${photos.length}`}
-            onPress={() =>
-              navigation.navigate('PhotoViewer', { standId: stand.id, photoId: photo.id })
-            }
+            onPress={() => openPhoto(photo.id)}
             style={layout.fill}
             testID="stand-photo"
           >

@@ -1,15 +1,22 @@
 import type { StandSummary } from '@wayside/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDistanceText } from '../../hooks/useDistanceText';
 import { AppText } from '../common/AppText';
 import { FreshnessText, OpenStatusText } from '../stand/StandFacts';
+
+const LONG_NAME_LENGTH = 36;
 
 export function StandTitle({ stand }: { stand: StandSummary }): ReactNode {
   const distanceText = useDistanceText(stand);
   return (
     <View>
-      <AppText variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="title"
+        role="heading"
+        maxFontSizeMultiplier={1.4}
+        style={stand.name.length > LONG_NAME_LENGTH && styles.longName}
+      >
         {stand.name}
       </AppText>
       <AppText variant="secondary" testID="stand-status-line">
@@ -20,3 +27,5 @@ export function StandTitle({ stand }: { stand: StandSummary }): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ longName: { fontSize: 22, lineHeight: 30 } });

@@ -9,6 +9,7 @@ import { CONTROL_HEIGHT, SPACING } from '../../styles/theme';
 import { createStylesHook } from '../../styles/themedStyles';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { StatusBarScrim } from './StatusBarScrim';
 
 export const TOP_BAR_HEIGHT = CONTROL_HEIGHT + 2 * SPACING.sm;
 
@@ -27,8 +28,8 @@ export function StandTopBar({ stand, isOpaque }: StandTopBarProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const openReport = useOpenReport(stand);
   return (
-    <View style={[styles.topBar, !isOpaque && styles.passThrough]}>
-      <View style={[styles.statusBarScrim, { height: top }]} />
+    <View style={[styles.topBar, { paddingTop: top }, !isOpaque && styles.passThrough]}>
+      <StatusBarScrim />
       <Animated.View
         aria-hidden
         style={[styles.bar, FADE_TRANSITION, { paddingTop: top }, isOpaque && styles.opaque]}
@@ -63,7 +64,6 @@ export function StandTopBar({ stand, isOpaque }: StandTopBarProps): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   topBar: { position: 'absolute', top: 0, left: 0, right: 0 },
   passThrough: { pointerEvents: 'box-none' },
-  statusBarScrim: { backgroundColor: colors.background, opacity: 0.6 },
   bar: {
     ...StyleSheet.absoluteFill,
     justifyContent: 'center',

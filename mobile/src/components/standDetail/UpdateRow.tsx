@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { StandDetail, StandUpdate } from '@wayside/core';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useOpenPhoto } from '../../hooks/useOpenPhoto';
 import { useUnsentUploads } from '../../hooks/useUnsentContent';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/theme';
@@ -22,7 +22,7 @@ interface UpdateRowProps {
 
 export function UpdateRow({ stand, update }: UpdateRowProps): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openPhoto = useOpenPhoto();
   const [isExpanded, setIsExpanded] = useState(false);
   const photo = findUpdatePhoto(update, useUnsentUploads());
   return (
@@ -44,12 +44,7 @@ export function UpdateRow({ stand, update }: UpdateRowProps): ReactNode {
         <ContentStatus content={update} />
         {photo && (
           <View>
-            <Touchable
-              aria-label="Open this update’s photo"
-              onPress={() =>
-                navigation.navigate('PhotoViewer', { standId: stand.id, photoId: photo.id })
-              }
-            >
+            <Touchable aria-label="Open this update’s photo" onPress={() => openPhoto(photo.id)}>
               <StandPhotoImage
                 stand={stand}
                 photo={photo}
@@ -69,7 +64,7 @@ export function UpdateRow({ stand, update }: UpdateRowProps): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   update: { paddingBottom: 12 },
-  header: { ...layout.row, justifyContent: 'space-between' },
+  header: { ...layout.row, justifyContent: 'space-between', marginRight: -SPACING.sm },
   photo: {
     width: '100%',
     aspectRatio: 16 / 9,
