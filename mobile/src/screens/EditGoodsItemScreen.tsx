@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../components/common/Screen';
+import { GoodsItemForm } from '../components/owner/GoodsItemForm';
+import { OwnerGate } from '../components/owner/OwnerGate';
+import type { RootScreenProps } from '../navigation/routeParams';
 
-export function EditGoodsItemScreen(): ReactNode {
+export function EditGoodsItemScreen({ route }: RootScreenProps<'EditGoodsItem'>): ReactNode {
+  const { standId, itemId } = route.params;
+  const title = itemId === undefined ? 'New item' : 'Edit item';
   return (
-    <Screen title="EditGoodsItem" exit="close">
-      {null}
-    </Screen>
+    <OwnerGate
+      standId={standId}
+      title={title}
+      renderForm={(stand) => <GoodsItemForm title={title} stand={stand} itemId={itemId} />}
+    />
   );
 }

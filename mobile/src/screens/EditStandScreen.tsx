@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../components/common/Screen';
+import { OwnerGate } from '../components/owner/OwnerGate';
+import { StandForm } from '../components/owner/StandForm';
+import type { RootScreenProps } from '../navigation/routeParams';
 
-export function EditStandScreen(): ReactNode {
+const TITLE = 'Edit stand';
+
+export function EditStandScreen({ route }: RootScreenProps<'EditStand'>): ReactNode {
   return (
-    <Screen title="EditStand" exit="close">
-      {null}
-    </Screen>
+    <OwnerGate
+      standId={route.params.standId}
+      title={TITLE}
+      renderForm={(stand) => <StandForm title={TITLE} stand={stand} />}
+    />
   );
 }
