@@ -1,0 +1,25 @@
+import type { HiddenStand } from '@wayside/core';
+import { memo, type ReactNode } from 'react';
+import { buildHideAction, buildRestoreAction, canHideStand } from '../../utils/standModeration';
+import { Notice } from '../common/Notice';
+import { DecisionRow } from './DecisionRow';
+import { QueueCard } from './QueueCard';
+import { StandLink } from './StandLink';
+
+const CAUSE_LABELS = { reports: 'Hidden by reports', moderator: 'Hidden by a moderator' };
+
+export const HiddenStandCard = memo(({ item: stand }: { item: HiddenStand }): ReactNode => (
+  <QueueCard
+    tag={{ label: CAUSE_LABELS[stand.hiddenBy], icon: 'eye-off-outline' }}
+    timestamp={stand.hiddenAt}
+    actions={
+      <>
+        <DecisionRow action={buildRestoreAction(stand)} />
+        {canHideStand(stand) && <DecisionRow action={buildHideAction(stand)} />}
+      </>
+    }
+  >
+    <StandLink stand={stand} />
+    <Notice text={stand.hiddenReason} />
+  </QueueCard>
+));
