@@ -21,6 +21,8 @@ export const DUPLICATE_RADIUS_METERS = 50;
 export const DEFAULT_PAGE_SIZE = 100;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_AVAILABILITY_IDS = 2000;
+/** The app's timeout, which bounds how much a request's latency can shift its `effectiveAt`. */
+export const REQUEST_TIMEOUT_SECONDS = 15;
 export const MAX_QUEUE_DELAY_SECONDS = 10 * 365 * 24 * 60 * 60;
 
 export const MAX_PHOTO_BYTES = 20 * 1024 * 1024;

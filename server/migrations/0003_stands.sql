@@ -129,18 +129,12 @@ CREATE VIEW merged_stands AS SELECT id, merged_into FROM stands WHERE status = '
 GRANT SELECT ON merged_stands TO wayside_app;
 
 -- Follows merges from stand_id and returns the surviving id, or null when the stand does not exist.
--- The lock blocks a merge of that stand, which takes FOR UPDATE, until the transaction ends.
+-- The shared lock delays any merge, which takes it exclusively, until the transaction ends.
 CREATE FUNCTION lock_surviving_stand(stand_id uuid) RETURNS uuid
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-DECLARE
-  target_id uuid;
 BEGIN
-  PERFORM FROM stands WHERE id = stand_id FOR KEY SHARE;
-  IF NOT FOUND THEN
-    RETURN NULL;
-  END IF;
-  SELECT merged_into INTO target_id FROM stands WHERE id = stand_id;
-  RETURN CASE WHEN target_id IS NULL THEN stand_id ELSE lock_surviving_stand(target_id) END;
+  PERFORM pg_advisory_xact_lock_shared(hashtextextended('merge', 0));
+  RETURN (SELECT coalesce(merged_into, id) FROM stands WHERE id = stand_id);
 END $$;
 
 ALTER TABLE stands ENABLE ROW LEVEL SECURITY;

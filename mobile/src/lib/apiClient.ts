@@ -1,11 +1,11 @@
-import { MAX_PAGE_SIZE, type Page } from '@wayside/core';
+import { MAX_PAGE_SIZE, type Page, REQUEST_TIMEOUT_SECONDS } from '@wayside/core';
 import type { HttpResponse } from '../adapters';
 import type { SessionStore } from '../stores/sessionStore';
 import { parseApiResponse } from './apiResponse';
 import { getErrorCode, RequestError } from './requestError';
 import { startTimeout } from './timeout';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = REQUEST_TIMEOUT_SECONDS * 1000;
 
 export interface ApiRequest {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -1,9 +1,11 @@
-import type { GoodsItem, GoodsItemPatch, NewGoodsItem } from '@wayside/core';
+import {
+  type GoodsItem,
+  type GoodsItemPatch,
+  type NewGoodsItem,
+  REQUEST_TIMEOUT_SECONDS,
+} from '@wayside/core';
 import { GOODS_ITEM_JSON } from './projections';
 import type { Queryable } from './queryable';
-
-// effectiveAt includes the request's latency, which the app's request timeout limits to this value.
-const MAX_REQUEST_LATENCY_SECONDS = 15;
 
 /** Which owner changed which stand, and when. */
 export interface OwnerEdit {
@@ -96,7 +98,7 @@ export async function updateStockFlag(
      WHERE id = $1 AND (
        stock_updated_at <= $4
        OR (stock_updated_by = $3
-         AND stock_updated_at - interval '${MAX_REQUEST_LATENCY_SECONDS} seconds' <= $4)
+         AND stock_updated_at - interval '${REQUEST_TIMEOUT_SECONDS} seconds' <= $4)
      )`,
     [itemId, inStock, userId, effectiveAt],
   );

@@ -12,6 +12,11 @@ export async function acquireAdvisoryLock(db: Queryable, key: string): Promise<v
   await db.executeStatement('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [key]);
 }
 
+/** Waits for the transactions that called `lockSurvivingStand`, and blocks new ones. */
+export function acquireMergeLock(db: Queryable): Promise<void> {
+  return acquireAdvisoryLock(db, 'merge');
+}
+
 /**
  * Follows merges from `standId` and prevents a merge of the result until the transaction ends.
  * Null when the stand does not exist or the user may not see it.

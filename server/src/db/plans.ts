@@ -83,7 +83,7 @@ export async function lockPlanStands(
     `SELECT id, lock_surviving_stand(id) AS "survivingId" FROM (
        SELECT unnest($3::uuid[]) AS id
        UNION SELECT stand_id FROM plan_stops WHERE user_id = $1 AND date = $2
-     ) stand ORDER BY id`,
+     ) stand`,
     [userId, date, standIds],
   );
   return new Map(rows.map((row) => [row.id, row.survivingId]));

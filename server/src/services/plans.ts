@@ -5,6 +5,7 @@ import {
   type Plan,
   type PlanReplacement,
   type PlanRoute,
+  REQUEST_TIMEOUT_SECONDS,
   type RouteRequest,
 } from '@wayside/core';
 import { addHours } from 'date-fns/addHours';
@@ -29,7 +30,7 @@ const MIN_UTC_OFFSET_HOURS = -12;
 const MAX_UTC_OFFSET_HOURS = 14;
 // effectiveAt includes the request's transit time, so one device's consecutive edits can appear
 // reversed. Edits that are this close apply in their order of arrival.
-const EDIT_ORDER_TOLERANCE_SECONDS = 30;
+const EDIT_ORDER_TOLERANCE_SECONDS = REQUEST_TIMEOUT_SECONDS;
 
 function buildPlan(userId: string, { date, stops }: PlanRow): Plan {
   const listedStands = stops.flatMap((stop) => stop.stand ?? []);

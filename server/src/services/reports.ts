@@ -1,7 +1,6 @@
 import type { ContentReport, NewReport } from '@wayside/core';
 import type { Database } from '../db/database';
 import { isContentPublic } from '../db/moderation/content';
-import { acquireStandPairLock } from '../db/moderation/merges';
 import type { Queryable } from '../db/queryable';
 import { enqueueReportAlerts } from '../db/reportAlerts';
 import { findReport, insertReport } from '../db/reports';
@@ -22,7 +21,6 @@ async function lockOtherStand(db: Queryable, report: NewReport): Promise<string 
       `duplicateOfId must differ from targetId; received ${duplicateOfId}`,
     );
   }
-  await acquireStandPairLock(db);
   return (await lockApprovedStand(db, duplicateOfId)).id;
 }
 

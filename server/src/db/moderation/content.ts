@@ -12,7 +12,7 @@ export interface ContentState extends ContentKey {
   status: StandStatus;
   isHeld: boolean;
   /** Null unless the content is a hidden stand. */
-  hiddenBy: HiddenStand['hiddenBy'] | null;
+  hiddenBy: HiddenStand['hiddenBy'];
 }
 
 const TABLES: Record<ContentType, string> = {
@@ -47,12 +47,11 @@ export function findContent(db: Queryable, key: ContentKey): Promise<ContentStat
  * the state under that lock, or null when the content does not exist.
  */
 export async function lockContent(db: Queryable, key: ContentKey): Promise<ContentState | null> {
-  if (key.type !== 'stand') {
-    await db.executeStatement(
-      `SELECT lock_surviving_stand(stand_id) FROM ${TABLES[key.type]} WHERE id = $1`,
-      [key.id],
-    );
-  }
+  const standIdColumn = key.type === 'stand' ? 'id' : 'stand_id';
+  await db.executeStatement(
+    `SELECT lock_surviving_stand(${standIdColumn}) FROM ${TABLES[key.type]} WHERE id = $1`,
+    [key.id],
+  );
   return db.queryOptionalRow<ContentState>(`${buildStateQuery(key.type)} FOR NO KEY UPDATE`, [
     key.id,
   ]);
@@ -81,7 +80,7 @@ export async function setReviewStatus(
 export async function setStandHidden(
   db: Queryable,
   standId: string,
-  hiddenBy: HiddenStand['hiddenBy'],
+  hiddenBy: NonNullable<HiddenStand['hiddenBy']>,
   reason: string,
 ): Promise<void> {
   await db.executeStatement(

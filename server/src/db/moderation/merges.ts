@@ -1,19 +1,7 @@
-import { acquireAdvisoryLock } from '../locks';
 import type { Queryable } from '../queryable';
 
 /** The parameters `$1` and `$2` of every statement in this module. */
 export type MergePair = [duplicateId: string, targetId: string];
-
-/** Serializes merges and `duplicate` reports, which each lock two stands and could deadlock. */
-export function acquireStandPairLock(db: Queryable): Promise<void> {
-  return acquireAdvisoryLock(db, 'stand-pair');
-}
-
-/** Waits for the writes in progress on both stands. A plan edit locks its stands in id order too. */
-export async function lockMergePair(db: Queryable, pair: MergePair): Promise<void> {
-  await acquireStandPairLock(db);
-  await db.executeStatement('SELECT FROM stands WHERE id IN ($1, $2) ORDER BY id FOR UPDATE', pair);
-}
 
 async function moveRows(db: Queryable, pair: MergePair, table: string): Promise<void> {
   await db.executeStatement(`UPDATE ${table} SET stand_id = $2 WHERE stand_id = $1`, pair);

@@ -1,7 +1,7 @@
+import { acquireMergeLock } from '../../db/locks';
 import { findContent } from '../../db/moderation/content';
 import {
   convertOwnersToClaims,
-  lockMergePair,
   type MergePair,
   moveCheckIns,
   moveFavoritesAndFollows,
@@ -44,7 +44,7 @@ export function mergeStands(
   const subject = { type: 'stand', id: duplicateId } as const;
   const pair: MergePair = [duplicateId, targetId];
   return runDecision(context, { subject, action: 'merge', relatedId: targetId }, async (db) => {
-    await lockMergePair(db, pair);
+    await acquireMergeLock(db);
     await assertMergeable(db, pair);
     await moveFavoritesAndFollows(db, pair);
     await movePlanStops(db, pair);
