@@ -11,6 +11,7 @@ import { createDeviceStore, type DeviceStore } from '../stores/deviceStore';
 import { createInterfaceStore, type InterfaceStore } from '../stores/interfaceStore';
 import { loadPreferencesStore, type PreferencesStore } from '../stores/preferencesStore';
 import { getViewerId, loadSessionStore, type SessionStore } from '../stores/sessionStore';
+import { startToastMonitor } from '../stores/toastMonitor';
 
 /** The app's long-lived objects. None is a module-level singleton, so a test can restart the app. */
 export interface AppServices {
@@ -55,6 +56,7 @@ export async function startAppServices(adapters: Adapters): Promise<RunningServi
   const stopFunctions = [
     await startCachePersistence(adapters.keyValueStorage, services.getViewerCache),
     startDeviceMonitor(stores.deviceStore, adapters.connectivity),
+    startToastMonitor(stores.interfaceStore),
     startCacheSync(services),
     services.writeQueues.stopSending,
     () => queryClient.clear(),

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,7 +17,9 @@ export function SyncBanner({ status }: { status: SyncStatus }): ReactNode {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const uploadProgress = useWriteQueue((queue) => queue.uploadProgress);
-  const { text, icon, color, destination } = status;
+  const route = useRoute();
+  const { text, icon, color } = status;
+  const destination = status.destination === route.name ? null : status.destination;
   const Row = destination ? Touchable : View;
   return (
     <View style={[styles.banner, { paddingTop: insets.top }]} aria-live="polite">

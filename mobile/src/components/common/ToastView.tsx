@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { ColorSchemeContext } from '../../context/ColorSchemeContext';
 import { useServices } from '../../context/ServicesContext';
@@ -9,19 +9,9 @@ import { createStylesHook, useTheme } from '../../styles/themedStyles';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
-const TOAST_DURATION_MS = 5000;
-const ACTION_TOAST_DURATION_MS = 9000;
-
 function ToastContent({ toast }: { toast: Toast }): ReactNode {
   const styles = useStyles();
   const { interfaceStore } = useServices();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = toast.actions ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
-    const timer = setTimeout(() => interfaceStore.setState({ toast: null }), durationMs);
-    return () => clearTimeout(timer);
-  }, [toast, interfaceStore]);
 
   return (
     <View style={[styles.toast, !toast.actions && styles.passThrough]} testID="toast">
