@@ -1,7 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import sharp from 'sharp';
 import { createPhotoProcessor } from '../../src/images/photoProcessor';
 import {
@@ -17,22 +13,11 @@ import {
 } from '../support/images';
 
 const processor = createPhotoProcessor();
-let uploadDirectory;
 
-beforeAll(async () => {
-  uploadDirectory = await mkdtemp(path.join(tmpdir(), 'wayside-photos-'));
-});
+afterAll(() => processor.close());
 
-afterAll(async () => {
-  await processor.close();
-  await rm(uploadDirectory, { recursive: true });
-});
-
-/** Every file is named .jpg, whatever its content. */
-async function convertContent(fileContent) {
-  const filePath = path.join(uploadDirectory, `${randomUUID()}.jpg`);
-  await writeFile(filePath, await fileContent);
-  return processor.convertPhoto(filePath);
+function convertContent(fileContent) {
+  return processor.convertPhoto(async () => Buffer.from(await fileContent));
 }
 
 /** Returns red, green and blue, each rounded to 0 or 1. */

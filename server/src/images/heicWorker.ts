@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import decodeHeic from 'heic-decode';
 import { move } from 'piscina';
 import type { ImageSize } from './imageSize';
@@ -7,8 +6,7 @@ import type { ImageSize } from './imageSize';
 console.log = () => undefined;
 
 /** Returns the upright size without decoding pixels, or null when the file is corrupt. */
-export async function readHeicSize(filePath: string): Promise<ImageSize | null> {
-  const buffer = await readFile(filePath);
+export async function readHeicSize(buffer: Uint8Array): Promise<ImageSize | null> {
   const images = await decodeHeic.all({ buffer }).catch(() => null);
   const image = images?.[0];
   images?.dispose();
@@ -16,8 +14,7 @@ export async function readHeicSize(filePath: string): Promise<ImageSize | null> 
 }
 
 /** Returns the upright RGBA pixels, or null when the file is corrupt. */
-export async function readHeicPixels(filePath: string): Promise<ArrayBuffer | null> {
-  const buffer = await readFile(filePath);
+export async function readHeicPixels(buffer: Uint8Array): Promise<ArrayBuffer | null> {
   const image = await decodeHeic({ buffer }).catch(() => null);
   // move() transfers the buffer; copying it would block the main thread.
   return image && (move(image.data.buffer as ArrayBuffer) as ArrayBuffer);

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { STORED_PHOTO_SIDE_PIXELS } from '@wayside/core';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
@@ -27,7 +26,7 @@ export interface ConvertedPhoto extends ImageSize {
 }
 
 export interface PhotoConverter {
-  convertPhoto(filePath: string): Promise<ConvertedPhoto>;
+  convertPhoto(readFile: () => Promise<Buffer>): Promise<ConvertedPhoto>;
   close(): Promise<void>;
 }
 
@@ -48,14 +47,14 @@ async function openImage(fileContent: Buffer): Promise<Sharp> {
 // sharp's prebuilt binary has no HEVC decoder.
 async function openHeicImage(
   heicThread: WorkerThread<typeof heicTasks>,
-  filePath: string,
+  fileContent: Buffer,
 ): Promise<Sharp> {
-  const size = await heicThread.runTask('readHeicSize', filePath);
+  const size = await heicThread.runTask('readHeicSize', fileContent);
   if (!size) {
     throwCorruptImageError({ message: 'the HEIC container has no readable image' });
   }
   assertImageSize(size, MAX_HEIC_PIXELS);
-  const pixels = await heicThread.runTask('readHeicPixels', filePath);
+  const pixels = await heicThread.runTask('readHeicPixels', fileContent);
   if (!pixels) {
     throwCorruptImageError({
       message: `invalid HEIC data for ${size.width} x ${size.height} pixels`,
@@ -91,17 +90,17 @@ export function createPhotoConverter(): PhotoConverter {
     idleTimeoutMs: HEIC_IDLE_TIMEOUT_MS,
   });
 
-  async function convertFile(filePath: string): Promise<ConvertedPhoto> {
-    const fileContent = await readFile(filePath);
+  async function convertFile(readFile: () => Promise<Buffer>): Promise<ConvertedPhoto> {
+    const fileContent = await readFile();
     const source =
       detectImageType(fileContent) === 'HEIC'
-        ? await openHeicImage(heicThread, filePath)
+        ? await openHeicImage(heicThread, fileContent)
         : await openImage(fileContent);
     return encodePhoto(source);
   }
 
   return {
-    convertPhoto: (filePath) => runExclusively(convertFile, filePath),
+    convertPhoto: (readFile) => runExclusively(convertFile, readFile),
     close: () => heicThread.close(),
   };
 }

@@ -7,9 +7,10 @@ export interface PhotoProcessor {
   /**
    * Converts a JPEG, PNG, WebP or HEIC file to an upright image and thumbnail without metadata.
    * Rejects with the ApiError `unsupported_image_type`, `image_corrupt`, `image_too_small` or
-   * `image_too_many_pixels`.
+   * `image_too_many_pixels`. `readFile` is called when the conversion starts, so that a waiting
+   * upload uses no memory.
    */
-  convertPhoto(filePath: string): Promise<ConvertedPhoto>;
+  convertPhoto(readFile: () => Promise<Buffer>): Promise<ConvertedPhoto>;
   /** Classifies a converted image. Rejects when the classifier crashes or times out. */
   checkPhotoSafety(image: Buffer): Promise<CheckResult>;
   /** Ends the worker threads. A call that is waiting for one of them rejects. */
@@ -21,7 +22,7 @@ export function createPhotoProcessor(): PhotoProcessor {
   const classifier = createPhotoClassifier();
 
   return {
-    convertPhoto: (filePath) => converter.convertPhoto(filePath),
+    convertPhoto: (readFile) => converter.convertPhoto(readFile),
     checkPhotoSafety: (image) =>
       checkPhotoWithClassifier((modelName) => classifier.classifyPhoto(image, modelName)),
     async close() {

@@ -1,17 +1,17 @@
-import { rm } from 'node:fs/promises';
+import { buffer as readBuffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { MAX_PHOTO_BYTES } from '@wayside/core';
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
 import { ApiError } from '../errors';
+import { unlinkedFileStorage } from './unlinkedFileStorage';
 
 const MAX_FIELD_COUNT = 20;
 const MAX_FIELD_BYTES = 4096;
 
 const parseMultipartBody = promisify(
   multer({
-    // Writes to the system's temporary directory under a random name.
-    storage: multer.diskStorage({}),
+    storage: unlinkedFileStorage,
     limits: {
       files: 1,
       fileSize: MAX_PHOTO_BYTES,
@@ -47,7 +47,7 @@ function throwUploadError(error: NodeJS.ErrnoException): never {
 export async function processUploadedFile<Result>(
   request: Request,
   response: Response,
-  processFile: (filePath: string) => Promise<Result>,
+  processFile: (readFile: () => Promise<Buffer>) => Promise<Result>,
 ): Promise<Result> {
   await parseMultipartBody(request, response).catch(throwUploadError);
   if (!request.file) {
@@ -56,9 +56,10 @@ export async function processUploadedFile<Result>(
       'file is required, as a multipart/form-data part with a filename',
     );
   }
+  const { handle } = request.file;
   try {
-    return await processFile(request.file.path);
+    return await processFile(() => readBuffer(handle.createReadStream({ start: 0 })));
   } finally {
-    await rm(request.file.path, { force: true });
+    await handle.close();
   }
 }

@@ -1,15 +1,26 @@
 import { newPhotoSchema } from '@wayside/core';
 import type { RequestHandler, Router } from 'express';
-import { getPhotoKey, PHOTO_VARIANTS, type PhotoVariant } from '../adapters/mediaStorage';
+import {
+  getPhotoKey,
+  type MediaStorage,
+  PHOTO_VARIANTS,
+  type PhotoVariant,
+} from '../adapters/mediaStorage';
 import { findStoredPhoto } from '../db/photos';
 import type { Dependencies } from '../dependencies';
-import { createNotFoundError } from '../errors';
+import { ApiError, createNotFoundError } from '../errors';
 import { requireUser } from '../middleware/authentication';
 import { processUploadedFile } from '../middleware/fileUpload';
 import { deletePhoto } from '../services/photoDeletion';
 import { uploadPhoto } from '../services/photoUpload';
 import { parseIdParameter, parseInput } from './requestParsing';
 import { sendCreationResult } from './responses';
+
+function readPhotoFile(mediaStorage: MediaStorage, key: string): Promise<Buffer | null> {
+  return mediaStorage.readFile(key).catch((cause: unknown) => {
+    throw new ApiError('service_unavailable', 'the media storage is not readable', { cause });
+  });
+}
 
 function createFileHandler(
   { database, mediaStorage }: Dependencies,
@@ -19,7 +30,8 @@ function createFileHandler(
     const photoId = parseIdParameter(request);
     const viewerId = request.session?.user.id;
     const photo = await database.readAsViewer(viewerId, (db) => findStoredPhoto(db, photoId));
-    const file = photo && (await mediaStorage.readFile(getPhotoKey(photo.storagePath, variant)));
+    const file =
+      photo && (await readPhotoFile(mediaStorage, getPhotoKey(photo.storagePath, variant)));
     if (!photo || !file) {
       throw createNotFoundError('photo', photoId);
     }
@@ -39,9 +51,9 @@ export function registerPhotoRoutes(router: Router, dependencies: Dependencies):
 
   router.post('/photos', async (request, response) => {
     const user = requireUser(request);
-    const result = await processUploadedFile(request, response, (filePath) => {
+    const result = await processUploadedFile(request, response, (readFile) => {
       const fields = parseInput(newPhotoSchema, request.body);
-      return uploadPhoto(dependencies, { userId: user.id, fields, filePath });
+      return uploadPhoto(dependencies, { userId: user.id, fields, readFile });
     });
     sendCreationResult(response, result);
   });

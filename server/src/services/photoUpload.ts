@@ -23,7 +23,7 @@ import { createResourceOnce, type CreationResult } from './creations';
 interface PhotoUpload {
   userId: string;
   fields: NewPhoto;
-  filePath: string;
+  readFile: () => Promise<Buffer>;
 }
 
 /** Follows merges and returns the id of an approved stand, or of the user's own pending stand. */
@@ -93,9 +93,9 @@ async function writePhotoFiles(
 
 export async function uploadPhoto(
   { database, mediaStorage, photoProcessor }: Dependencies,
-  { userId, fields, filePath }: PhotoUpload,
+  { userId, fields, readFile }: PhotoUpload,
 ): Promise<CreationResult<Photo>> {
-  const convertedPhoto = await photoProcessor.convertPhoto(filePath);
+  const convertedPhoto = await photoProcessor.convertPhoto(readFile);
   const { width, height } = convertedPhoto;
   const storagePath = createStoragePath();
 
