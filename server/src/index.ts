@@ -4,6 +4,7 @@ import { createDiskMediaStorage } from './adapters/diskMediaStorage';
 import { createEmailPushService } from './adapters/emailPushService';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { parseConfig } from './config';
+import { RESPONSE_TIMEOUTS } from './db/connections';
 import { createDatabase } from './db/database';
 import { createLogger } from './logger';
 import { startServer } from './server';
@@ -12,7 +13,7 @@ async function runServer(): Promise<void> {
   dotenv.config({ quiet: true });
   const config = parseConfig(process.env);
   const logger = createLogger(config.logLevel);
-  const database = createDatabase(config.databaseUrl, logger);
+  const database = createDatabase(config.databaseUrl, logger, RESPONSE_TIMEOUTS);
   const mailer = createSmtpMailer(config);
 
   const server = await startServer(config, {

@@ -48,6 +48,7 @@ export async function startServer(config: Config, adapters: Adapters): Promise<R
   return {
     port,
     async stop() {
+      adapters.logger.info('server stopping');
       await Promise.all([closeHttpServer(httpServer), jobRunner.stop()]);
       await Promise.all([dependencies.photoProcessor.close(), adapters.database.close()]);
       adapters.logger.info('server stopped');

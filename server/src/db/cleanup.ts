@@ -4,6 +4,7 @@ import type { Queryable } from './queryable';
 import { SESSION_IDLE_DAYS } from './sessions';
 
 export const REJECTED_PHOTO_RETENTION_DAYS = 7;
+const STALLED_JOB_MINUTES = 5;
 
 // Triggers refresh a stand's latest check-in and enqueue the deletion of a photo's files.
 const EXPIRY_STATEMENTS = [
@@ -27,6 +28,16 @@ export async function deleteExpiredRows(db: Queryable): Promise<void> {
   for (const statement of EXPIRY_STATEMENTS) {
     await db.executeStatement(statement);
   }
+}
+
+/** graphile-worker itself keeps the jobs of a killed worker locked for 4 hours. */
+export async function unlockStalledJobs(db: Queryable): Promise<void> {
+  await db.executeStatement(
+    `SELECT graphile_worker.force_unlock_workers(ARRAY(
+       SELECT locked_by FROM graphile_worker.jobs GROUP BY locked_by
+       HAVING max(locked_at) < now() - interval '${STALLED_JOB_MINUTES} minutes'
+     ))`,
+  );
 }
 
 export async function findPhotoStoragePaths(db: Queryable): Promise<Set<string>> {

@@ -4,12 +4,15 @@ import { PG_MIGRATE_LOCK_ID, runner as runSchemaMigrations } from 'node-pg-migra
 import { Client } from 'pg';
 import type { Logger } from 'pino';
 import { createJobLogger } from '../logger';
+import { CONNECTION_CONFIG } from './connections';
 
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
 
 /** Applies pending migrations. Instances that start together wait for one another. */
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
-  const client = new Client({ connectionString: databaseUrl });
+  const client = new Client({ ...CONNECTION_CONFIG, connectionString: databaseUrl });
+  // A lost connection also rejects the next query, which reports the failure.
+  client.on('error', () => {});
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new Error(`cannot connect to DATABASE_URL: ${error.message || error.code}`);
   });

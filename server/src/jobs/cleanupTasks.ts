@@ -1,6 +1,6 @@
 import type { TaskList } from 'graphile-worker';
 import * as v from 'valibot';
-import { deleteExpiredRows } from '../db/cleanup';
+import { deleteExpiredRows, unlockStalledJobs } from '../db/cleanup';
 import type { Dependencies } from '../dependencies';
 import { deleteOrphanedFiles, deletePhotoFiles } from '../services/fileCleanup';
 
@@ -12,5 +12,6 @@ export function createCleanupTasks(dependencies: Dependencies): TaskList {
       deletePhotoFiles(dependencies.mediaStorage, v.parse(photoFilesSchema, payload).storagePath),
     delete_expired_data: () => deleteExpiredRows(dependencies.database.privileged),
     delete_orphaned_files: () => deleteOrphanedFiles(dependencies),
+    unlock_stalled_jobs: () => unlockStalledJobs(dependencies.database.privileged),
   };
 }

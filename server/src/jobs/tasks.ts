@@ -10,6 +10,7 @@ const CRON_OPTIONS = { maxAttempts: 1 };
 
 export const CRON_ITEMS: CronItem[] = [
   { task: 'recover_stalled_checks', match: '* * * * *', options: CRON_OPTIONS },
+  { task: 'unlock_stalled_jobs', match: '* * * * *', options: CRON_OPTIONS },
   { task: 'delete_expired_data', match: '15 * * * *', options: CRON_OPTIONS },
   { task: 'delete_orphaned_files', match: '45 8 * * *', options: CRON_OPTIONS },
 ];
