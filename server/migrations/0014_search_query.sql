@@ -12,7 +12,7 @@ END;
 -- small budget, because its neighbors are other words: pear and pea, beet and beef, grape and grade.
 CREATE FUNCTION is_typo(typed_stem text, stem text) RETURNS boolean LANGUAGE sql IMMUTABLE
 RETURN CASE
-  WHEN length(stem) < 5 OR abs(length(stem) - length(typed_stem)) > 1 THEN false
+  WHEN length(stem) NOT BETWEEN 5 AND 30 OR abs(length(stem) - length(typed_stem)) > 1 THEN false
   WHEN starts_with(stem, typed_stem) THEN false
   ELSE CASE levenshtein_less_equal(typed_stem, stem, 1, 1, 2, 3)
     WHEN 1 THEN true

@@ -215,9 +215,14 @@ test.each([
   '🌽',
   '玉米',
   'ﷺ'.repeat(100),
-  'ﬃ'.repeat(100),
 ])('treats %j as text', async (q) => {
   await createTestStand();
 
   expect(await fetchStands({ q })).toEqual([]);
+});
+
+test('skips typo correction for a word over the 255 characters that levenshtein accepts', async () => {
+  await createTestStand({ otherGoods: 'f'.repeat(300) });
+
+  expect(await fetchStands({ q: 'ﬃ'.repeat(100) })).toEqual([]);
 });
