@@ -11,8 +11,8 @@ function describeClosureAtNoon(fields) {
 test.each([
   [20, '12 km · 1 min'],
   [2460, '12 km · 41 min'],
-  [3590, '12 km · 1 hr'],
-  [7500, '12 km · 2 hr 5 min'],
+  [3590, '12 km · 1h 0m'],
+  [7500, '12 km · 2h 5m'],
 ])('formats a drive of %i seconds as "%s"', (totalSeconds, expectedText) => {
   expect(formatRouteTotals({ totalMeters: 12_000, totalSeconds }, 'kilometers')).toBe(expectedText);
 });

@@ -27,6 +27,7 @@ function createTabOptions(icon: IconName, testID: string): BottomTabNavigationOp
   };
 }
 
+// Keep the default of `detachInactiveScreens`: on iOS, false breaks dragging the plan's stops.
 export function TabNavigator(): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();

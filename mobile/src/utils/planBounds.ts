@@ -1,7 +1,7 @@
 import { type Bounds, type Coordinates, createBounds, wrapLongitude } from '@wayside/core';
 
-/** Leaves room for the markers at the edges. The map is low, so its height needs more. */
-const SPAN_FACTORS = { lat: 1.6, lng: 1.3 };
+/** Leaves room for the markers at the edges. The map is wider than tall, so `lat` needs more. */
+const SPAN_FACTORS = { lat: 1.5, lng: 1.3 };
 const MIN_SPAN_DEGREES = 0.02;
 
 /** Returns the area that shows all of `points`, which must not be empty. */

@@ -19,7 +19,7 @@ function formatDuration(seconds: number): string {
   const totalMinutes = Math.max(1, Math.round(seconds / 60));
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  return [hours > 0 && `${hours} hr`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+  return hours === 0 ? `${minutes} min` : `${hours}h ${minutes}m`;
 }
 
 export function formatRouteTotals(totals: RouteTotals, unit: DistanceUnit): string {

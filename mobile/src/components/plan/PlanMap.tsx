@@ -11,6 +11,10 @@ import { calculatePlanBounds } from '../../utils/planBounds';
 import { getListedStands } from '../../utils/planSchedule';
 import { StopBadge } from './StopBadge';
 
+const MAP_HEIGHTS = { compact: 150, tall: 230 };
+/** The markers of more stands than this overlap on the compact map. */
+const MAX_COMPACT_STAND_COUNT = 7;
+
 /** `stops` must contain a listed stop. Screen readers skip the map, which repeats the list. */
 export function PlanMap({ stops }: { stops: PlanStop[] }): ReactNode {
   const { MapView, MapMarker, MapPolyline } = useAdapters();
@@ -18,13 +22,16 @@ export function PlanMap({ stops }: { stops: PlanStop[] }): ReactNode {
   const mapRef = useRef<MapViewHandle>(null);
   const stands = useMemo(() => getListedStands(stops), [stops]);
   const bounds = useMemo(() => calculatePlanBounds(stands), [stands]);
+  const height = stands.length > MAX_COMPACT_STAND_COUNT ? MAP_HEIGHTS.tall : MAP_HEIGHTS.compact;
 
   // Stops are added from another screen, while this one's native views are detached.
   useFocusEffect(useCallback(() => mapRef.current?.showBounds(bounds), [bounds]));
 
   return (
-    <View style={styles.frame} aria-hidden>
+    <View style={[styles.frame, { height }]} aria-hidden>
       <MapView
+        // A new map fits its bounds after layout; showBounds could still use the old height.
+        key={height}
         ref={mapRef}
         initialBounds={bounds}
         colorScheme={colorScheme}
@@ -56,5 +63,5 @@ export function PlanMap({ stops }: { stops: PlanStop[] }): ReactNode {
 
 const styles = StyleSheet.create({
   // A swipe that starts on the map scrolls the plan.
-  frame: { height: 150, borderRadius: RADIUS.card, overflow: 'hidden', pointerEvents: 'none' },
+  frame: { borderRadius: RADIUS.card, overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -16,8 +16,8 @@ export function PlanTotals({ routeQuery }: { routeQuery: UseQueryResult<PlanRout
   const [distanceUnit] = usePreference('distanceUnit');
   const { optimizeOrder } = usePlanOrder();
   return (
-    <View style={styles.row}>
-      <View accessible aria-busy={isPlaceholderData}>
+    <View style={layout.wrappingRow}>
+      <View accessible aria-busy={isPlaceholderData} style={styles.totals}>
         <AppText
           variant="heading"
           color={isPlaceholderData ? 'secondaryText' : 'text'}
@@ -33,5 +33,6 @@ export function PlanTotals({ routeQuery }: { routeQuery: UseQueryResult<PlanRout
 }
 
 const styles = StyleSheet.create({
-  row: { ...layout.wrappingRow, justifyContent: 'space-between' },
+  // With a fixed basis, large text moves the button to the next line but longer totals do not.
+  totals: { flexGrow: 1, flexBasis: 140 },
 });
