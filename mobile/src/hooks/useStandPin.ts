@@ -9,13 +9,15 @@ const MAP_CENTER_VIEW_RADIUS_METERS = 3000;
 
 interface PinState {
   coordinates: Coordinates;
-  source: 'map_center' | 'position' | 'user';
+  isMovedByUser: boolean;
 }
 
 export interface StandPin extends PinState {
   mapRef: RefObject<MapViewHandle | null>;
   initialBounds: Bounds;
   isLocating: boolean;
+  /** True when the position could not be read and the user has not placed the pin. */
+  needsPlacement: boolean;
   movePin: (coordinates: Coordinates) => void;
   /** Reads the position and moves the pin there, unless the user moves the pin in the meantime. */
   movePinToPosition: () => Promise<PositionResult>;
@@ -28,11 +30,10 @@ export function useStandPin(mapCenter: Coordinates): StandPin {
   const mapRef = useRef<MapViewHandle>(null);
   const isMovedDuringRequestRef = useRef(false);
   const [isLocating, setIsLocating] = useState(true);
-  const [pin, setPin] = useState<PinState>(
-    lastCoordinates
-      ? { coordinates: lastCoordinates, source: 'position' }
-      : { coordinates: mapCenter, source: 'map_center' },
-  );
+  const [pin, setPin] = useState<PinState>({
+    coordinates: lastCoordinates ?? mapCenter,
+    isMovedByUser: false,
+  });
   const [initialBounds] = useState(() =>
     createBoundsAround(
       pin.coordinates,
@@ -42,7 +43,7 @@ export function useStandPin(mapCenter: Coordinates): StandPin {
 
   function movePin(coordinates: Coordinates): void {
     isMovedDuringRequestRef.current = true;
-    setPin({ coordinates, source: 'user' });
+    setPin({ coordinates, isMovedByUser: true });
   }
 
   async function movePinToPosition(): Promise<PositionResult> {
@@ -52,7 +53,7 @@ export function useStandPin(mapCenter: Coordinates): StandPin {
     setIsLocating(false);
     if (position.status === 'granted' && !isMovedDuringRequestRef.current) {
       const { coordinates } = position;
-      setPin({ coordinates, source: 'position' });
+      setPin({ coordinates, isMovedByUser: false });
       mapRef.current?.showBounds(createBoundsAround(coordinates, POSITION_VIEW_RADIUS_METERS));
     }
     return position;
@@ -64,5 +65,6 @@ export function useStandPin(mapCenter: Coordinates): StandPin {
     void refreshPosition();
   }, []);
 
-  return { ...pin, mapRef, initialBounds, isLocating, movePin, movePinToPosition };
+  const needsPlacement = !isLocating && lastCoordinates === null && !pin.isMovedByUser;
+  return { ...pin, mapRef, initialBounds, isLocating, needsPlacement, movePin, movePinToPosition };
 }

@@ -31,7 +31,7 @@ export function AddStandScreen({ route }: RootScreenProps<'AddStand'>): ReactNod
   const enqueueWithPhoto = useEnqueueWithPhoto();
   const showSubmissionToast = useSubmissionToast();
   const closeScreen = useDiscardConfirmation(
-    formState.isDirty || photo !== null || pin.source === 'user',
+    formState.isDirty || photo !== null || pin.isMovedByUser,
   );
 
   async function submitStand(values: AddStandValues): Promise<void> {

@@ -6,7 +6,7 @@ import { ListRow } from '../components/common/ListRow';
 import { Notice } from '../components/common/Notice';
 import { useAdapters } from '../context/ServicesContext';
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
-import { useIsSessionExpired } from '../hooks/useSession';
+import { useIsSessionExpired, useSession } from '../hooks/useSession';
 import { useShowToast } from '../hooks/useToast';
 import type { RootScreenProps } from '../navigation/routeParams';
 import { describeError } from '../utils/errorText';
@@ -14,6 +14,7 @@ import { describeError } from '../utils/errorText';
 export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>): ReactNode {
   const { dialogs } = useAdapters();
   const isSessionExpired = useIsSessionExpired();
+  const email = useSession(({ user }) => user?.email);
   const showToast = useShowToast();
   const deletion = useDeleteAccount();
 
@@ -25,8 +26,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
       title: 'Delete your account?',
-      message:
-        'This can’t be undone. Stands you added and reports you filed stay, without your name.',
+      message: `The account for ${email} will be gone for good. Stands you added and reports you filed stay, without your name.`,
       confirmLabel: 'Delete',
       cancelLabel: 'Keep my account',
       isDestructive: true,
@@ -58,12 +58,12 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
 
   return (
     <FormScreen title="Delete account" footer={footer}>
-      <Notice tone="warning" text="Deleting your account is immediate and can’t be undone." />
+      <Notice tone="warning" text="This can’t be undone." />
       <RowGroup heading="What goes">
         <ListRow icon="email-outline" label="Your email, name and sign-ins" />
-        <ListRow icon="image-outline" label="Your photos, updates and check-ins" />
-        <ListRow icon="heart-outline" label="Your favorites, follows, plans and blocks" />
-        <ListRow icon="storefront-outline" label="Your claims and ownership of stands" />
+        <ListRow icon="image-outline" label="Photos, updates and check-ins" />
+        <ListRow icon="heart-outline" label="Favorites, follows, plans, blocks" />
+        <ListRow icon="storefront-outline" label="Claims and stand ownership" />
         <ListRow icon="cloud-upload-outline" label="Unsent changes on this phone" />
       </RowGroup>
       <RowGroup heading="What stays, without your name">

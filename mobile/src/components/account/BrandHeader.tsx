@@ -18,8 +18,8 @@ export function BrandHeader({ heading, message }: BrandHeaderProps): ReactNode {
   const isStacked = height / fontScale >= MIN_STACKED_WINDOW_HEIGHT;
   return (
     <View style={isStacked ? styles.stacked : styles.inline}>
-      <BrandMark size={isStacked ? 88 : 64} />
-      <View style={styles.text}>
+      <BrandMark size={isStacked ? 88 : 56} />
+      <View style={[styles.text, !isStacked && layout.fill]}>
         <AppText variant="heading" role="heading" isCentered={isStacked}>
           {heading}
         </AppText>
@@ -34,5 +34,5 @@ export function BrandHeader({ heading, message }: BrandHeaderProps): ReactNode {
 const styles = StyleSheet.create({
   stacked: { ...layout.column, alignItems: 'center' },
   inline: layout.row,
-  text: { flexShrink: 1, maxWidth: '100%', gap: SPACING.xs },
+  text: { maxWidth: '100%', gap: SPACING.xs },
 });

@@ -18,7 +18,9 @@ export function EntrySummary({ title, subtitle, stage, accessory }: EntrySummary
   return (
     <View style={styles.summary}>
       <View style={styles.text}>
-        <AppText variant="heading">{title}</AppText>
+        <AppText variant="heading" numberOfLines={2}>
+          {title}
+        </AppText>
         <AppText variant="metadata">{subtitle}</AppText>
         <Tag {...STAGE_TAGS[stage]} />
       </View>

@@ -67,7 +67,7 @@ export function SettingsRows({ user }: { user: User | null }): ReactNode {
       <PreferenceRow
         name="theme"
         label="Theme"
-        icon="theme-light-dark"
+        icon="circle-half-full"
         options={[
           { value: 'system', label: 'System' },
           { value: 'light', label: 'Light' },
@@ -77,7 +77,7 @@ export function SettingsRows({ user }: { user: User | null }): ReactNode {
       <PreferenceRow
         name="distanceUnit"
         label="Distances"
-        icon="map-marker-distance"
+        icon="ruler"
         options={[
           { value: 'miles', label: 'Miles' },
           { value: 'kilometers', label: 'Kilometers' },

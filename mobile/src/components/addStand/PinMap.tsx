@@ -87,7 +87,7 @@ export function PinMap({ pin, nearbyStands }: PinMapProps): ReactNode {
           style={styles.locateButton}
         />
       </View>
-      {pin.source === 'map_center' && !pin.isLocating ? (
+      {pin.needsPlacement ? (
         <Notice
           tone="warning"
           icon="map-marker-question-outline"

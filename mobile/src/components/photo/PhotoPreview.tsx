@@ -6,7 +6,7 @@ import { useAdapters } from '../../context/ServicesContext';
 import type { PhotoPicker } from '../../hooks/usePhotoPicker';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { layout } from '../../styles/layout';
-import { RADIUS } from '../../styles/theme';
+import { CONTROL_HEIGHT, RADIUS } from '../../styles/theme';
 import type { PickedPhoto } from '../../utils/pickedPhoto';
 import { Button } from '../common/Button';
 import { FormScreen } from '../common/FormScreen';
@@ -65,7 +65,10 @@ export function PhotoPreview({
         name="caption"
         label="Caption (optional)"
         characterLimit={MAX_CAPTION_LENGTH}
+        multiline
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        style={styles.caption}
       />
     </FormScreen>
   );
@@ -80,4 +83,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: 'black',
   },
+  caption: { minHeight: CONTROL_HEIGHT },
 });
