@@ -19,13 +19,18 @@ export function StandTitle({ stand }: { stand: StandSummary }): ReactNode {
       >
         {stand.name}
       </AppText>
-      <AppText variant="secondary" testID="stand-status-line">
+      <View accessible style={styles.statusLine} testID="stand-status-line">
         <OpenStatusText stand={stand} />
-        {distanceText === null ? ' · ' : ` · ${distanceText} · `}
+        <AppText variant="secondary">
+          {distanceText === null ? ' · ' : ` · ${distanceText} · `}
+        </AppText>
         <FreshnessText stand={stand} />
-      </AppText>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ longName: { fontSize: 22, lineHeight: 30 } });
+const styles = StyleSheet.create({
+  longName: { fontSize: 22, lineHeight: 30 },
+  statusLine: { flexDirection: 'row', flexWrap: 'wrap' },
+});
