@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import type { Config } from './config';
@@ -8,6 +8,7 @@ import { migrateDatabase } from './db/migrations';
 import type { Adapters, Dependencies } from './dependencies';
 import { loadGazetteer } from './geo/gazetteer';
 import { loadLandIndex } from './geo/landIndex';
+import { createHttpServer } from './httpServer';
 import { createPhotoProcessor } from './images/photoProcessor';
 import { startJobRunner } from './jobs/runner';
 
@@ -38,7 +39,7 @@ export async function startServer(config: Config, adapters: Adapters): Promise<R
     landIndex: loadLandIndex(),
     photoProcessor: createPhotoProcessor(),
   };
-  const httpServer = createServer(createApp(dependencies));
+  const httpServer = createHttpServer(createApp(dependencies));
   await once(httpServer.listen(config.port, config.host), 'listening');
   const jobRunner = await startJobRunner(dependencies);
 
