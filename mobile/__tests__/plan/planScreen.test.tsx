@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { isInBounds } from '@wayside/core';
 import { DEFAULT_POSITION } from '../support/fakeAdapters';
 import { buildErrorResponse } from '../support/fakeApi';
 import { renderScreen, setOnline } from '../support/renderScreen';
@@ -46,6 +47,16 @@ test('numbers the markers like the list', async () => {
     'Stop 1: Alder',
     'Stop 3: Birch',
   ]);
+});
+
+test('fits the map to the stops that remain after a removal', async () => {
+  const stops = buildDetourStops();
+  await renderPlan(stops);
+
+  await pressButton('Remove stop 2, Cedar');
+
+  const { bounds } = screen.getByTestId('plan-map', { includeHiddenElements: true }).props;
+  expect(stops.map(({ stand }) => isInBounds(stand, bounds))).toEqual([true, false, true]);
 });
 
 test('shows the totals as an estimate', async () => {

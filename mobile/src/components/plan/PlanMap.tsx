@@ -7,26 +7,34 @@ import { useAdapters } from '../../context/ServicesContext';
 import { layout } from '../../styles/layout';
 import { RADIUS } from '../../styles/theme';
 import { useTheme } from '../../styles/themedStyles';
-import { calculatePlanBounds } from '../../utils/planBounds';
+import { createEnclosingBounds } from '../../utils/mapBounds';
 import { getListedStands } from '../../utils/planSchedule';
 import { StopBadge } from './StopBadge';
 
+/** Leaves room for the markers at the edges. */
+const BOUNDS_OPTIONS = { latScale: 1.5, lngScale: 1.3, minSpanDegrees: 0.02 };
 const MAP_HEIGHTS = { compact: 150, tall: 230 };
 /** The markers of more stands than this overlap on the compact map. */
 const MAX_COMPACT_STAND_COUNT = 7;
 
-/** `stops` must contain a listed stop. Screen readers skip the map, which repeats the list. */
+/** Screen readers skip the map, which repeats the list. */
 export function PlanMap({ stops }: { stops: PlanStop[] }): ReactNode {
   const { MapView, MapMarker, MapPolyline } = useAdapters();
   const { colorScheme, colors } = useTheme();
   const mapRef = useRef<MapViewHandle>(null);
   const stands = useMemo(() => getListedStands(stops), [stops]);
-  const bounds = useMemo(() => calculatePlanBounds(stands), [stands]);
+  const bounds = useMemo(
+    () => stands[0] && createEnclosingBounds(stands[0], stands, BOUNDS_OPTIONS),
+    [stands],
+  );
   const height = stands.length > MAX_COMPACT_STAND_COUNT ? MAP_HEIGHTS.tall : MAP_HEIGHTS.compact;
 
   // Stops are added from another screen, while this one's native views are detached.
-  useFocusEffect(useCallback(() => mapRef.current?.showBounds(bounds), [bounds]));
+  useFocusEffect(useCallback(() => bounds && mapRef.current?.showBounds(bounds), [bounds]));
 
+  if (!bounds) {
+    return null;
+  }
   return (
     <View style={[styles.frame, { height }]} aria-hidden>
       <MapView

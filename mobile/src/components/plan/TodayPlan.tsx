@@ -43,7 +43,6 @@ export function TodayPlan({ stops, refetchStops }: TodayPlanProps): ReactNode {
   const refreshControl = usePullToRefresh(() =>
     Promise.all([refetchStops(), routeQuery.isError && routeQuery.refetch()]),
   );
-  const listedCount = getListedStands(stops).length;
   useRefetchOnFocus(routeQuery);
 
   return (
@@ -53,8 +52,8 @@ export function TodayPlan({ stops, refetchStops }: TodayPlanProps): ReactNode {
       contentContainerStyle={styles.content}
       testID="today-plan"
     >
-      {listedCount > 0 && <PlanMap stops={stops} />}
-      {listedCount > 1 && <PlanTotals routeQuery={routeQuery} />}
+      <PlanMap stops={stops} />
+      {getListedStands(stops).length > 1 && <PlanTotals routeQuery={routeQuery} />}
       <PlanNotice stops={stops} />
       {stops.length > 0 ? <StopList stops={stops} scrollRef={scrollRef} /> : <EmptyPlan />}
       {getRemainingStands(stops).length > 0 && (
