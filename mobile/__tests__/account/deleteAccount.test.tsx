@@ -1,0 +1,75 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getUnreadableQueueKey } from '../../src/offline/storageKeys';
+import { buildUser } from '../support/builders';
+import { buildErrorResponse, dropConnection } from '../support/fakeApi';
+import { advanceClock, pressButton, setUpFixedClock } from '../support/fixedClock';
+import { renderScreen } from '../support/renderScreen';
+import { buildPhotoUpload } from '../support/testServices';
+import { createAdaptersWithEntry } from './storedQueue';
+
+const user = buildUser();
+
+async function renderWithDraft() {
+  const adapters = await createAdaptersWithEntry(user, buildPhotoUpload(), { status: 'draft' });
+  return renderScreen('DeleteAccount', { adapters, user });
+}
+
+setUpFixedClock();
+
+test('sends nothing when the confirmation is cancelled', async () => {
+  const { adapters, api } = await renderScreen('DeleteAccount', { user });
+  adapters.dialogs.requestConfirmation.mockResolvedValue(false);
+
+  await pressButton('Delete my account');
+
+  expect(api.getRequests('DELETE /me')).toEqual([]);
+});
+
+test('returns to Profile as a guest', async () => {
+  await renderScreen('DeleteAccount', { user });
+
+  await pressButton('Delete my account');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('deletes the files of queued photos', async () => {
+  const { adapters } = await renderWithDraft();
+
+  await pressButton('Delete my account');
+
+  await waitFor(() => expect(adapters.fileStorage.files.size).toBe(0));
+});
+
+test('leaves no stored value that refers to the user', async () => {
+  const { adapters } = await renderWithDraft();
+  await adapters.keyValueStorage.setItem(getUnreadableQueueKey(user.id), '{');
+
+  await pressButton('Delete my account');
+  // The cache persister throttles its writes.
+  await advanceClock(5000);
+
+  const storedItems = [...adapters.keyValueStorage.items, ...adapters.secureStorage.items];
+  expect(JSON.stringify(storedItems)).not.toContain(user.id);
+});
+
+test('keeps the local data when the request fails', async () => {
+  const { adapters, api } = await renderWithDraft();
+  api.setResponse('DELETE /me', dropConnection);
+
+  await pressButton('Delete my account');
+
+  expect(await screen.findByText(/Couldn’t reach Wayside/)).toBeOnTheScreen();
+  expect(adapters.fileStorage.files.size).toBe(1);
+});
+
+test('asks for a new sign-in when the session has expired', async () => {
+  const { api } = await renderScreen('DeleteAccount', { user });
+  api.setResponse('DELETE /me', buildErrorResponse('unauthenticated'));
+
+  await pressButton('Delete my account');
+
+  expect(
+    await screen.findByRole('button', { name: 'Sign in again to continue' }),
+  ).toBeOnTheScreen();
+});

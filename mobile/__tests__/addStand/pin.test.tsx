@@ -1,0 +1,121 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { enterText } from '../account/interactions';
+import { buildPage, buildStand } from '../support/builders';
+import { createFakeAdapters, DEFAULT_POSITION } from '../support/fakeAdapters';
+import { createFakeApi } from '../support/fakeApi';
+import { pressButton, setUpFixedClock } from '../support/fixedClock';
+import { setOnline } from '../support/renderScreen';
+import { MAP_CENTER, renderAddStand, submitStand } from './addStandForm';
+
+const OTHER_COORDINATES = { lat: 44.41, lng: -72.14 };
+
+function pressMap(coordinates) {
+  return act(async () => fireEvent.press(screen.getByTestId('pin-map'), coordinates));
+}
+
+setUpFixedClock();
+
+test('starts at the device’s position', async () => {
+  const { api } = await renderAddStand();
+
+  expect(await submitStand(api)).toMatchObject(DEFAULT_POSITION);
+});
+
+test('starts at the map center when location is denied', async () => {
+  const adapters = createFakeAdapters();
+  adapters.location.requestPosition.mockResolvedValue({ status: 'denied' });
+
+  const { api } = await renderAddStand({ adapters });
+
+  expect(await submitStand(api)).toMatchObject(MAP_CENTER);
+});
+
+test('asks the user to place the pin when no position arrives', async () => {
+  const adapters = createFakeAdapters();
+  adapters.location.requestPosition.mockResolvedValue({ status: 'unavailable' });
+
+  await renderAddStand({ adapters });
+
+  expect(screen.getByText(/Your location isn’t available/)).toBeOnTheScreen();
+});
+
+test('moves to a tap on the map', async () => {
+  const { api } = await renderAddStand();
+
+  await pressMap(OTHER_COORDINATES);
+
+  expect(await submitStand(api)).toMatchObject(OTHER_COORDINATES);
+});
+
+test('moves to the end of a drag', async () => {
+  const { api } = await renderAddStand();
+
+  fireEvent(screen.getByTestId('new-stand-pin'), 'dragEnd', OTHER_COORDINATES);
+
+  expect(await submitStand(api)).toMatchObject(OTHER_COORDINATES);
+});
+
+test('returns to the device’s position on request', async () => {
+  const { api } = await renderAddStand();
+  await pressMap(OTHER_COORDINATES);
+
+  await pressButton('Move the pin to my location');
+
+  expect(await submitStand(api)).toMatchObject(DEFAULT_POSITION);
+});
+
+test('ignores a position that arrives after the user moved the pin', async () => {
+  const adapters = createFakeAdapters();
+  let resolvePosition;
+  adapters.location.requestPosition.mockReturnValue(
+    new Promise((resolve) => {
+      resolvePosition = resolve;
+    }),
+  );
+  const { api } = await renderAddStand({ adapters });
+  await pressMap(OTHER_COORDINATES);
+
+  await act(async () => resolvePosition({ status: 'granted', coordinates: DEFAULT_POSITION }));
+
+  expect(await submitStand(api)).toMatchObject(OTHER_COORDINATES);
+});
+
+test('lists the stands near the pin', async () => {
+  const api = createFakeApi();
+  api.setResponse('GET /stands', buildPage([buildStand(DEFAULT_POSITION)]));
+
+  await renderAddStand({ api });
+
+  expect(await screen.findByTestId('nearby-stands')).toHaveTextContent(/Birch Hollow Farm/);
+});
+
+describe('address', () => {
+  test('follows the pin', async () => {
+    const { api } = await renderAddStand();
+    await screen.findByDisplayValue('Near Peacham, VT');
+    api.setResponse('GET /reverse', { address: 'Near Danville, VT' });
+
+    await pressMap(OTHER_COORDINATES);
+
+    expect(await screen.findByDisplayValue('Near Danville, VT')).toBeOnTheScreen();
+  });
+
+  test('keeps typed text when the pin moves', async () => {
+    const { api } = await renderAddStand();
+    await enterText('Address', '12 Mill Road');
+
+    await pressMap(OTHER_COORDINATES);
+
+    expect(await submitStand(api)).toMatchObject({ address: '12 Mill Road' });
+  });
+
+  test('clears the previous suggestion when the pin moves offline', async () => {
+    const { adapters } = await renderAddStand();
+    await screen.findByDisplayValue('Near Peacham, VT');
+    await setOnline(adapters, false);
+
+    await pressMap(OTHER_COORDINATES);
+
+    await waitFor(() => expect(screen.getByLabelText('Address')).toHaveDisplayValue(''));
+  });
+});
