@@ -1,19 +1,20 @@
-import type { GoodsItem } from '@wayside/core';
+import { type GoodsItem, isInSeason } from '@wayside/core';
 import { joinWords } from './countText';
-import { describeSeasonReturn } from './goodsText';
+import { formatMonth } from './timeText';
 
 // Keeps the text within MAX_NOTE_LENGTH for names of MAX_GOODS_NAME_LENGTH.
 const MAX_RESTOCK_NAMES = 6;
 
+function describeAvailability(item: GoodsItem, now: Date): string {
+  if (item.seasonStart !== null && !isInSeason(item, now)) {
+    return `Out of season until ${formatMonth(item.seasonStart)}`;
+  }
+  return item.inStock ? 'In stock' : 'Out of stock';
+}
+
 /** Returns an owner's line under an item, such as "Out of stock · waiting to send". */
 export function describeOwnedItem(item: GoodsItem, now: Date, isWaiting = false): string {
-  return [
-    item.inStock ? 'In stock' : 'Out of stock',
-    describeSeasonReturn(item, now),
-    isWaiting && 'waiting to send',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  return describeAvailability(item, now) + (isWaiting ? ' · waiting to send' : '');
 }
 
 /** Returns an update's text. It has no verb, because a name can be singular or plural. */

@@ -11,11 +11,14 @@ export function canMergeStand(stand: ModerationStand): boolean {
   return stand.status === 'pending' || canHideStand(stand);
 }
 
-export function buildHideAction({ id, name }: StandReference): ModerationAction {
+export function buildHideAction({ id, name, status }: ModerationStand): ModerationAction {
+  const isHidden = status === 'hidden';
   return {
     request: { collection: 'stands', id, verb: 'hide' },
-    label: 'Hide',
-    consequence: 'Hides the stand, from its owners too, until a moderator restores it.',
+    label: isHidden ? 'Keep hidden' : 'Hide',
+    consequence: isHidden
+      ? 'Stops it returning when its reports are closed.'
+      : 'Hides the stand, from its owners too, until a moderator restores it.',
     successMessage: `${name} hidden`,
     tone: 'danger',
     reasonPrompt: { title: 'Hide stand', subject: name, presets: PRESET_REASONS.hiding },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
+import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Button, type ButtonProps } from '../common/Button';
 
@@ -11,7 +12,7 @@ export function ConsequenceRow({
 }: ButtonProps & { consequence: string }): ReactNode {
   return (
     <View style={styles.row}>
-      <AppText variant="metadata" style={layout.fill}>
+      <AppText variant="metadata" style={styles.consequence}>
         {consequence}
       </AppText>
       <Button {...buttonProps} accessibilityHint={consequence} style={styles.button} />
@@ -21,5 +22,6 @@ export function ConsequenceRow({
 
 const styles = StyleSheet.create({
   row: { ...layout.row, gap: 12 },
+  consequence: { flex: 1, paddingVertical: SPACING.xs },
   button: { minWidth: 116 },
 });

@@ -1,23 +1,19 @@
 import type { Photo } from '@wayside/core';
 import { type ReactNode, useState } from 'react';
-import { Modal, View } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/theme';
 import { createStylesHook } from '../../styles/themedStyles';
 import { Icon } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
 import { RemotePhoto } from '../common/RemotePhoto';
 import { Touchable } from '../common/Touchable';
+import { PrivatePhotoViewer } from './PrivatePhotoViewer';
 import { Quotation } from './Quotation';
 
 /** A photo under review. It loads as a private photo, so it never enters the disk cache. */
 export function EnlargeablePhoto({ photo, label }: { photo: Photo; label: string }): ReactNode {
   const styles = useStyles();
   const [isEnlarged, setIsEnlarged] = useState(false);
-  // Uncropped, because the reason to reject a photo can be at its edge.
-  const photoProps = { isPublic: false, contentFit: 'contain', accessibilityLabel: label } as const;
-
   return (
     <>
       <Touchable
@@ -25,36 +21,21 @@ export function EnlargeablePhoto({ photo, label }: { photo: Photo; label: string
         onPress={() => setIsEnlarged(true)}
         style={styles.frame}
       >
-        <RemotePhoto {...photoProps} path={photo.thumbnailUrl} style={layout.fill} />
+        <RemotePhoto
+          path={photo.thumbnailUrl}
+          isPublic={false}
+          // The reason to reject a photo can be at its edge.
+          contentFit="contain"
+          accessibilityLabel={label}
+          style={layout.fill}
+        />
         <View style={styles.badge}>
           <Icon name="arrow-expand" size={18} />
         </View>
       </Touchable>
       {photo.caption !== null && <Quotation label="Caption" text={photo.caption} />}
       {isEnlarged && (
-        <Modal
-          animationType="fade"
-          statusBarTranslucent
-          navigationBarTranslucent
-          onRequestClose={() => setIsEnlarged(false)}
-        >
-          <SafeAreaProvider>
-            <SafeAreaView style={styles.viewer}>
-              <IconButton
-                icon="close"
-                label="Close photo"
-                onPress={() => setIsEnlarged(false)}
-                style={styles.closeButton}
-              />
-              <RemotePhoto
-                {...photoProps}
-                path={photo.url}
-                style={layout.fill}
-                testID="enlarged-photo"
-              />
-            </SafeAreaView>
-          </SafeAreaProvider>
-        </Modal>
+        <PrivatePhotoViewer photo={photo} label={label} onClose={() => setIsEnlarged(false)} />
       )}
     </>
   );
@@ -75,6 +56,4 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.background,
   },
-  viewer: { flex: 1, backgroundColor: colors.background },
-  closeButton: { margin: SPACING.sm },
 }));

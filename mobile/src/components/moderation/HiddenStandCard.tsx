@@ -6,11 +6,12 @@ import { DecisionRow } from './DecisionRow';
 import { QueueCard } from './QueueCard';
 import { StandLink } from './StandLink';
 
-const CAUSE_LABELS = { reports: 'Hidden by reports', moderator: 'Hidden by a moderator' };
-
 export const HiddenStandCard = memo(({ item: stand }: { item: HiddenStand }): ReactNode => (
   <QueueCard
-    tag={{ label: CAUSE_LABELS[stand.hiddenBy], icon: 'eye-off-outline' }}
+    tag={{
+      label: stand.hiddenBy === 'reports' ? 'Hidden by reports' : 'Hidden by a moderator',
+      icon: 'eye-off-outline',
+    }}
     timestamp={stand.hiddenAt}
     actions={
       <>

@@ -10,7 +10,7 @@ import { formatDistance } from '../../utils/distanceText';
 import { AppText } from '../common/AppText';
 import { IconText } from '../common/IconText';
 import { Touchable } from '../common/Touchable';
-import { StandContent } from './StandContent';
+import { CategoryTags } from '../stand/CategoryTags';
 import { StandStatusTag } from './StandStatusTag';
 
 function StandColumn({ stand }: { stand: ModerationStand }): ReactNode {
@@ -28,7 +28,7 @@ function StandColumn({ stand }: { stand: ModerationStand }): ReactNode {
       <AppText variant="metadata">
         {ownerCount === 0 ? 'No owner' : formatCount(ownerCount, 'owner')}
       </AppText>
-      <StandContent stand={stand} />
+      <CategoryTags stand={stand} />
     </Touchable>
   );
 }

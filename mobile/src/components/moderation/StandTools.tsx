@@ -15,11 +15,12 @@ import { Card } from '../common/Card';
 import { IconText } from '../common/IconText';
 import { ListRow } from '../common/ListRow';
 import { QueryFallback } from '../common/QueryFallback';
+import { CategoryTags } from '../stand/CategoryTags';
 import { DecisionRow } from './DecisionRow';
 import { MergeRow } from './MergeRow';
 import { OwnerCard } from './OwnerCard';
-import { StandContent } from './StandContent';
 import { StandLocationMap } from './StandLocationMap';
+import { StandNotes } from './StandNotes';
 import { StandStatusTag } from './StandStatusTag';
 
 export function StandTools({ standId }: { standId: string }): ReactNode {
@@ -45,7 +46,8 @@ export function StandTools({ standId }: { standId: string }): ReactNode {
         </AppText>
         {stand.address ? <IconText icon="map-marker-outline" text={stand.address} /> : null}
         {stand.owners.length === 0 && <IconText icon="account-outline" text="No owner" />}
-        <StandContent stand={stand} />
+        <CategoryTags stand={stand} />
+        <StandNotes stand={stand} />
         {stand.status === 'approved' && (
           <ListRow
             label="See its public page"

@@ -1,11 +1,12 @@
 import type { ModerationSubject } from '@wayside/core';
 import type { ReactNode } from 'react';
+import { CategoryTags } from '../stand/CategoryTags';
 import { AuthorRow } from './AuthorRow';
 import { EnlargeablePhoto } from './EnlargeablePhoto';
 import { Quotation } from './Quotation';
 import { StandComparison } from './StandComparison';
-import { StandContent } from './StandContent';
 import { StandLink } from './StandLink';
+import { StandNotes } from './StandNotes';
 
 interface SubjectContentProps {
   subject: ModerationSubject;
@@ -25,10 +26,16 @@ function renderContent({ stand, photo, update, duplicateOf }: ModerationSubject)
       </>
     );
   }
-  if (duplicateOf) {
-    return <StandComparison stand={stand} otherStand={duplicateOf} />;
-  }
-  return <StandContent stand={stand} />;
+  return (
+    <>
+      {duplicateOf ? (
+        <StandComparison stand={stand} otherStand={duplicateOf} />
+      ) : (
+        <CategoryTags stand={stand} />
+      )}
+      <StandNotes stand={stand} />
+    </>
+  );
 }
 
 /** The held or reported stand, photo or update, with its author. */

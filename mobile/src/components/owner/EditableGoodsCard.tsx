@@ -13,7 +13,7 @@ import { Notice } from '../common/Notice';
 import { CATEGORY_ICONS } from '../stand/categoryIcons';
 import { ShowAllGoodsButton } from './ShowAllGoodsButton';
 
-const COLLAPSED_ITEM_COUNT = 5;
+const COLLAPSED_ITEM_COUNT = 6;
 
 /** Each item is edited and saved on its own screen, independently of the stand's form. */
 export function EditableGoodsCard({ stand }: { stand: OwnedStand }): ReactNode {

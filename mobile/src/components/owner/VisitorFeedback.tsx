@@ -1,11 +1,12 @@
 import type { OwnedStand } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { useNow } from '../../hooks/useDevice';
+import { layout } from '../../styles/layout';
 import { summarizeCheckIns } from '../../utils/checkInText';
 import { formatAge } from '../../utils/timeText';
 import { Card } from '../common/Card';
-import { DividedList } from '../common/DividedList';
-import { ListRow } from '../common/ListRow';
+import { IconText } from '../common/IconText';
+import { Notice } from '../common/Notice';
 
 /** Correction notes and recent check-ins. It renders nothing when there are none. */
 export function VisitorFeedback({ stand }: { stand: OwnedStand }): ReactNode {
@@ -16,25 +17,23 @@ export function VisitorFeedback({ stand }: { stand: OwnedStand }): ReactNode {
     return null;
   }
   return (
-    <Card heading="From visitors">
-      <DividedList>
-        {stand.correctionNotes.map(({ id, note, createdAt }) => (
-          <ListRow
-            key={id}
-            icon="comment-alert-outline"
-            color="warning"
-            label={note ?? 'A visitor says that something in your listing is incorrect.'}
-            description={`Correction · ${formatAge(createdAt, now)}`}
-          />
-        ))}
-        {checkInLines.map(({ text, isOpen }) => (
-          <ListRow
-            key={text}
-            icon={isOpen ? 'account-check-outline' : 'account-alert-outline'}
-            label={text}
-          />
-        ))}
-      </DividedList>
+    <Card heading="From visitors" style={layout.column}>
+      {stand.correctionNotes.map(({ id, note, createdAt }) => (
+        <Notice
+          key={id}
+          tone="warning"
+          icon="comment-alert-outline"
+          text={`Reported as incorrect ${formatAge(createdAt, now)}${note ? `: “${note}”` : '.'}`}
+        />
+      ))}
+      {checkInLines.map(({ text, isOpen }) => (
+        <IconText
+          key={text}
+          icon={isOpen ? 'account-check-outline' : 'account-alert-outline'}
+          color={isOpen ? 'text' : 'warning'}
+          text={text}
+        />
+      ))}
     </Card>
   );
 }
