@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Takes over Android's back button while the component is mounted on the focused screen. */
 export function useBackButton(onPress: () => void): void {
@@ -13,6 +13,9 @@ export function useBackButton(onPress: () => void): void {
     return true;
   });
   useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
     return () => subscription.remove();
   }, []);

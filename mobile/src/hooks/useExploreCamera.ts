@@ -8,7 +8,7 @@ import {
 import { type RefObject, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { MapViewHandle, PositionResult } from '../adapters';
 import { useServices } from '../context/ServicesContext';
-import { COUNTRY_BOUNDS, hasCameraMoved, roundBounds } from '../utils/mapBounds';
+import { COUNTRY_BOUNDS, roundBounds } from '../utils/mapBounds';
 import { useRequestPosition } from './useDevice';
 
 const NEARBY_RADIUS_METERS = 6000;
@@ -19,6 +19,7 @@ export interface ExploreCamera {
   /** The visible area as of the end of the last camera move. */
   bounds: Bounds;
   handleBoundsChange: (bounds: Bounds) => void;
+  handleTouch: () => void;
   showBounds: (bounds: Bounds) => void;
   showSurroundings: (center: Coordinates) => void;
   /** The last searched place, until the map leaves it. */
@@ -32,7 +33,6 @@ export function useExploreCamera(): ExploreCamera {
   const { preferencesStore } = useServices();
   const requestPosition = useRequestPosition();
   const mapRef = useRef<MapViewHandle>(null);
-  const firstReportedBoundsRef = useRef<Bounds | null>(null);
   const hasMovedRef = useRef(false);
   const [initialBounds] = useState(
     () => preferencesStore.getState().lastViewedBounds ?? COUNTRY_BOUNDS,
@@ -42,13 +42,17 @@ export function useExploreCamera(): ExploreCamera {
 
   function handleBoundsChange(reportedBounds: Bounds): void {
     const visibleBounds = roundBounds(reportedBounds);
-    firstReportedBoundsRef.current ??= visibleBounds;
-    hasMovedRef.current ||= hasCameraMoved(firstReportedBoundsRef.current, visibleBounds);
     setBounds(visibleBounds);
     setPlace((shownPlace) =>
       shownPlace && isInBounds(shownPlace, visibleBounds) ? shownPlace : null,
     );
     preferencesStore.setState({ lastViewedBounds: visibleBounds });
+  }
+
+  // A change of bounds does not identify a gesture: the map also reports its own layout changes,
+  // and reports a pan only at its end.
+  function handleTouch(): void {
+    hasMovedRef.current = true;
   }
 
   const showBounds = useCallback((targetBounds: Bounds) => {
@@ -86,6 +90,7 @@ export function useExploreCamera(): ExploreCamera {
     initialBounds,
     bounds,
     handleBoundsChange,
+    handleTouch,
     showBounds,
     showSurroundings,
     place,

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { AreaStand } from './useAreaResults';
 
 interface StandSelection {
@@ -11,7 +11,10 @@ interface StandSelection {
 /** The selection follows `stands`: it shows their latest data, and ends when they leave the map. */
 export function useStandSelection(stands: AreaStand[]): StandSelection {
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const selectedStands = stands.filter((stand) => selectedIds.includes(stand.id));
+  const selectedStands = useMemo(
+    () => stands.filter((stand) => selectedIds.includes(stand.id)),
+    [stands, selectedIds],
+  );
   const clearSelection = useCallback(() => setSelectedIds([]), []);
   if (selectedIds.length > 0 && selectedStands.length === 0) {
     clearSelection();

@@ -5,13 +5,15 @@ import { getEmptyState } from '../components/explore/emptyState';
 import { ExploreHeader } from '../components/explore/ExploreHeader';
 import { ExploreList } from '../components/explore/ExploreList';
 import { ExploreMap } from '../components/explore/ExploreMap';
+import { MAP_CONTROLS_HEIGHT } from '../components/explore/MapControls';
 import { MapStatus } from '../components/explore/MapStatus';
 import { useAreaResults } from '../hooks/useAreaResults';
 import { useUserCoordinates } from '../hooks/useDevice';
 import { useExploreCamera } from '../hooks/useExploreCamera';
+import { useMatchVisibility } from '../hooks/usePinVisibility';
 import { usePositionRefresh } from '../hooks/usePositionRefresh';
 import { useWiderSearch } from '../hooks/useWiderSearch';
-import { CONTROL_HEIGHT, SPACING } from '../styles/theme';
+import { SPACING } from '../styles/theme';
 import { EMPTY_FILTER } from '../utils/areaSearch';
 
 export function ExploreScreen(): ReactNode {
@@ -30,6 +32,7 @@ export function ExploreScreen(): ReactNode {
     [bounds, filter, userCoordinates],
   );
   const results = useAreaResults(search);
+  useMatchVisibility(camera, results, filter.query);
   const widerSearch = useWiderSearch(search, camera.showBounds);
   const emptyState = getEmptyState(results, filter, { onFilterChange: setFilter, ...widerSearch });
 
@@ -44,7 +47,7 @@ export function ExploreScreen(): ReactNode {
   }
 
   return (
-    <ScreenFrame toastOffset={CONTROL_HEIGHT + SPACING.sm}>
+    <ScreenFrame toastOffset={MAP_CONTROLS_HEIGHT + SPACING.sm}>
       <ExploreMap
         camera={camera}
         results={results}

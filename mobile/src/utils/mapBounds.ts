@@ -11,12 +11,12 @@ import {
 export const COUNTRY_BOUNDS: Bounds = [-128, 24, -62, 54];
 
 /** Keeps the enclosed points clear of the controls that float over the map. */
-const ENCLOSING_SCALE = 1.6;
+const ENCLOSING_SCALES = { lat: 2, lng: 1.4 };
 /** About 170 m, which every map provider can zoom to. */
 const MIN_SPAN_DEGREES = 0.0015;
-const MOVE_TOLERANCE_FRACTION = 0.05;
-/** The share of the map's height, from the bottom, that the summary sheet and buttons can cover. */
-const COVERED_FRACTION = 0.45;
+// Fractions of the map's height, from its bottom edge.
+const SHEET_TOP_FRACTION = 0.48;
+const HEADER_BOTTOM_FRACTION = 0.78;
 
 /** Rounds to about 1 m, so that repeated reports of one camera position share a query key. */
 export function roundBounds(bounds: Bounds): Bounds {
@@ -34,7 +34,11 @@ export function getBoundsCorners([west, south, east, north]: Bounds): Coordinate
 export function createEnclosingBounds(
   anchor: Coordinates,
   points: Coordinates[],
-  { scale = ENCLOSING_SCALE } = {},
+  {
+    latScale = ENCLOSING_SCALES.lat,
+    lngScale = ENCLOSING_SCALES.lng,
+    minSpanDegrees = MIN_SPAN_DEGREES,
+  } = {},
 ): Bounds {
   const latitudes = points.map(({ lat }) => lat);
   const lngOffsets = points.map(({ lng }) => wrapLongitude(lng - anchor.lng));
@@ -45,8 +49,8 @@ export function createEnclosingBounds(
   return createBounds(
     { lat: (south + north) / 2, lng: anchor.lng + (westOffset + eastOffset) / 2 },
     {
-      latSpan: Math.max((north - south) * scale, MIN_SPAN_DEGREES),
-      lngSpan: Math.max((eastOffset - westOffset) * scale, MIN_SPAN_DEGREES),
+      latSpan: Math.max((north - south) * latScale, minSpanDegrees),
+      lngSpan: Math.max((eastOffset - westOffset) * lngScale, minSpanDegrees),
     },
   );
 }
@@ -55,24 +59,23 @@ export function isAtClosestZoom(bounds: Bounds): boolean {
   return getBoundsSpan(bounds).lngSpan < 2 * MIN_SPAN_DEGREES;
 }
 
-/** True after a pan or zoom, and false after a change of the map's height, as by the banner. */
-export function hasCameraMoved(from: Bounds, to: Bounds): boolean {
-  const { latSpan, lngSpan } = getBoundsSpan(from);
-  const fromCenter = getBoundsCenter(from);
-  const toCenter = getBoundsCenter(to);
-  const changeFractions = [
-    (toCenter.lat - fromCenter.lat) / latSpan,
-    wrapLongitude(toCenter.lng - fromCenter.lng) / lngSpan,
-    getBoundsSpan(to).lngSpan / lngSpan - 1,
-  ];
-  return changeFractions.some((fraction) => Math.abs(fraction) > MOVE_TOLERANCE_FRACTION);
+function getHeightFraction([, south, , north]: Bounds, { lat }: Coordinates): number {
+  return (lat - south) / (north - south);
 }
 
-/** Returns `bounds` shifted to show `point` above the summary sheet, or null if it already is. */
-export function shiftAboveSheet(bounds: Bounds, point: Coordinates): Bounds | null {
-  const [, south] = bounds;
+export function isUnderHeader(bounds: Bounds, point: Coordinates): boolean {
+  return getHeightFraction(bounds, point) > HEADER_BOTTOM_FRACTION;
+}
+
+export function isUnderSheet(bounds: Bounds, point: Coordinates): boolean {
+  return getHeightFraction(bounds, point) < SHEET_TOP_FRACTION;
+}
+
+/** Shifts `bounds` north or south to put `point` midway between the header and the sheet. */
+export function shiftIntoView(bounds: Bounds, point: Coordinates): Bounds {
+  const { lat, lng } = getBoundsCenter(bounds);
   const span = getBoundsSpan(bounds);
-  return point.lat < south + span.latSpan * COVERED_FRACTION
-    ? createBounds({ lat: point.lat, lng: getBoundsCenter(bounds).lng }, span)
-    : null;
+  const targetFraction = (SHEET_TOP_FRACTION + HEADER_BOTTOM_FRACTION) / 2;
+  const latOffset = (getHeightFraction(bounds, point) - targetFraction) * span.latSpan;
+  return createBounds({ lat: lat + latOffset, lng }, span);
 }

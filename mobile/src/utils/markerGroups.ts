@@ -46,9 +46,9 @@ export function groupMarkers<Member extends Coordinates>(
   const anchors: (ScreenPoint & { group: MarkerGroup<Member> })[] = [];
   for (const member of members) {
     const { x, y } = projectPoint(member);
-    const isApart = (other: ScreenPoint): boolean =>
-      (other.x - x) ** 2 + (other.y - y) ** 2 >= spacingPoints ** 2;
-    const nearAnchor = anchors.find((anchor) => !isApart(anchor));
+    const nearAnchor = anchors.find(
+      (anchor) => (anchor.x - x) ** 2 + (anchor.y - y) ** 2 < spacingPoints ** 2,
+    );
     if (nearAnchor) {
       nearAnchor.group.push(member);
     } else if (anchors.length < MAX_MARKER_COUNT) {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type SearchFieldOptions, useSearchField } from '../../hooks/useSearchField';
 import { layout } from '../../styles/layout';
@@ -37,7 +37,9 @@ export function ExploreHeader({
   }
 
   return (
-    <View
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={isEditing}
       style={[
         isEditing || showsList ? styles.opaque : styles.floating,
         isEditing && layout.fill,
@@ -60,7 +62,7 @@ export function ExploreHeader({
       ) : (
         <FilterChips filter={filter} onFilterChange={onFilterChange} />
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

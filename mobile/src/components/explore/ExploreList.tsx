@@ -13,6 +13,10 @@ import { CountLine } from './CountLine';
 import type { FilterProps } from './FilterChips';
 import { RefreshFailureCard } from './StatusCard';
 
+// Each filter change mounts new rows, and FlatList's defaults would mount about 50 of them.
+const VISIBLE_ROW_COUNT = 6;
+const MOUNTED_SCREEN_COUNT = 7;
+
 interface ExploreListProps extends FilterProps {
   results: AreaResults;
   emptyState: PlaceholderProps;
@@ -52,6 +56,9 @@ export function ExploreList({
         query={{ ...results.listQuery, refetch: results.refetch }}
         items={hasStands || results.status !== 'loading' ? results.stands : undefined}
         renderItem={renderStand}
+        initialNumToRender={VISIBLE_ROW_COUNT}
+        maxToRenderPerBatch={VISIBLE_ROW_COUNT}
+        windowSize={MOUNTED_SCREEN_COUNT}
         emptyPlaceholder={emptyState}
         ListHeaderComponent={hasStands ? header : null}
         ListHeaderComponentStyle={null}

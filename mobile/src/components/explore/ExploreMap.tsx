@@ -1,14 +1,14 @@
-import { type ReactNode, useEffect, useEffectEvent, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useAdapters } from '../../context/ServicesContext';
 import type { AreaResults } from '../../hooks/useAreaResults';
 import { useUserCoordinates } from '../../hooks/useDevice';
 import type { ExploreCamera } from '../../hooks/useExploreCamera';
+import { useSelectionVisibility } from '../../hooks/usePinVisibility';
 import { useStandSelection } from '../../hooks/useStandSelection';
 import { layout } from '../../styles/layout';
 import { useTheme } from '../../styles/themedStyles';
-import { shiftAboveSheet } from '../../utils/mapBounds';
 import { ClusterMarkers } from '../map/ClusterMarkers';
 import { StandMarkers } from '../map/StandMarkers';
 import { MapControls } from './MapControls';
@@ -31,49 +31,47 @@ export function ExploreMap({ camera, results, isCovered, onShowList }: ExploreMa
   const hasPosition = useUserCoordinates() !== null;
   const sheetPosition = useSharedValue(height);
   const viewport = useMemo(() => ({ bounds, widthPoints: width }), [bounds, width]);
+  const { selectedStands, selectStands, clearSelection } = useStandSelection(stands);
   const pinnedStands = useMemo(
-    () => (clusters ? stands.filter((stand) => stand.isPending) : stands),
-    [stands, clusters],
+    () =>
+      clusters
+        ? stands.filter((stand) => stand.isPending || selectedStands.includes(stand))
+        : stands,
+    [stands, clusters, selectedStands],
   );
-  const { selectedStands, selectStands, clearSelection } = useStandSelection(pinnedStands);
   const [selectedStand] = selectedStands;
-
-  const revealSelection = useEffectEvent(() => {
-    const shiftedBounds = selectedStand && shiftAboveSheet(bounds, selectedStand);
-    if (shiftedBounds) {
-      showBounds(shiftedBounds);
-    }
-  });
-  useEffect(() => revealSelection(), [selectedStand?.id]);
+  useSelectionVisibility(camera, selectedStand);
 
   return (
     <View style={StyleSheet.absoluteFill} aria-hidden={isCovered}>
-      <MapView
-        ref={camera.mapRef}
-        initialBounds={camera.initialBounds}
-        colorScheme={colorScheme}
-        showsUserLocation={hasPosition}
-        onBoundsChange={camera.handleBoundsChange}
-        onPress={clearSelection}
-        style={layout.fill}
-        testID="explore-map"
-      >
-        {clusters && (
-          <ClusterMarkers
-            clusters={clusters}
+      <View style={layout.fill} onTouchStart={camera.handleTouch}>
+        <MapView
+          ref={camera.mapRef}
+          initialBounds={camera.initialBounds}
+          colorScheme={colorScheme}
+          showsUserLocation={hasPosition}
+          onBoundsChange={camera.handleBoundsChange}
+          onPress={clearSelection}
+          style={layout.fill}
+          testID="explore-map"
+        >
+          {clusters && (
+            <ClusterMarkers
+              clusters={clusters}
+              viewport={viewport}
+              onShowBounds={showBounds}
+              onShowList={onShowList}
+            />
+          )}
+          <StandMarkers
+            stands={pinnedStands}
+            selectedStands={selectedStands}
             viewport={viewport}
+            onSelect={selectStands}
             onShowBounds={showBounds}
-            onShowList={onShowList}
           />
-        )}
-        <StandMarkers
-          stands={pinnedStands}
-          selectedStands={selectedStands}
-          viewport={viewport}
-          onSelect={selectStands}
-          onShowBounds={showBounds}
-        />
-      </MapView>
+        </MapView>
+      </View>
       {!isCovered && (
         <MapControls
           camera={camera}

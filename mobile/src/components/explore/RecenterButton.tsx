@@ -1,4 +1,4 @@
-import type { Coordinates } from '@wayside/core';
+import { calculateDistanceMeters, type Coordinates } from '@wayside/core';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRequestPosition, useUserCoordinates } from '../../hooks/useDevice';
@@ -6,6 +6,8 @@ import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { useShowToast } from '../../hooks/useToast';
 import { SPACING } from '../../styles/theme';
 import { IconButton } from '../common/IconButton';
+
+const MIN_CORRECTION_METERS = 200;
 
 const FAILURE_TEXTS = {
   denied: 'Allow location for Wayside to see stands near you.',
@@ -19,17 +21,27 @@ export function RecenterButton({
   onLocate: (coordinates: Coordinates) => void;
 }): ReactNode {
   const requestPosition = useRequestPosition();
-  const hasPosition = useUserCoordinates() !== null;
+  const knownCoordinates = useUserCoordinates();
   const { openAppSettings } = useExternalLinks();
   const showToast = useShowToast();
   const [isLocating, setIsLocating] = useState(false);
 
   async function locateUser(): Promise<void> {
+    // A new position can take seconds, so the map moves to the known one first.
+    if (knownCoordinates) {
+      onLocate(knownCoordinates);
+    }
     setIsLocating(true);
     const position = await requestPosition();
     setIsLocating(false);
     if (position.status === 'granted') {
-      onLocate(position.coordinates);
+      const { coordinates } = position;
+      if (
+        !knownCoordinates ||
+        calculateDistanceMeters(knownCoordinates, coordinates) > MIN_CORRECTION_METERS
+      ) {
+        onLocate(coordinates);
+      }
       return;
     }
     showToast({
@@ -48,7 +60,7 @@ export function RecenterButton({
   return (
     <IconButton
       isFloating
-      icon={hasPosition ? 'crosshairs-gps' : 'crosshairs-question'}
+      icon={knownCoordinates ? 'crosshairs-gps' : 'crosshairs-question'}
       label="Show my location"
       color="accent"
       aria-busy={isLocating}

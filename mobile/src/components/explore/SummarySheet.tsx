@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import type { AreaStand } from '../../hooks/useAreaResults';
@@ -32,6 +32,8 @@ export function SummarySheet({ stands, animatedPosition, onClose }: SummarySheet
   );
   const stand = stands[index];
   useBackButton(onClose);
+  // The sheet can unmount while open, and the next one must start below the screen.
+  useEffect(() => () => animatedPosition.set(height), [animatedPosition, height]);
 
   function showNeighbor(offset: number): void {
     setShownId(stands.at((index + offset) % stands.length)?.id);

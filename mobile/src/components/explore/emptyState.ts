@@ -31,7 +31,7 @@ export function getEmptyState(
   if (unknownHoursCount > 0) {
     return {
       icon: 'clock-outline',
-      heading: 'Nothing here is listed as open now',
+      heading: 'None listed as open right now',
       action: {
         label: `Show ${unknownHoursCount.toLocaleString()} with unknown hours`,
         onPress: () => onFilterChange({ ...filter, hours: 'unknown' }),
@@ -64,6 +64,6 @@ export function getEmptyState(
   return {
     icon: 'storefront-outline',
     heading: 'No stands here yet — add one.',
-    message: 'You can also zoom out or search for another town.',
+    message: 'Or zoom out to see a wider area.',
   };
 }

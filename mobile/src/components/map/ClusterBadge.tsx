@@ -4,6 +4,9 @@ import { RADIUS } from '../../styles/theme';
 import { createStylesHook } from '../../styles/themedStyles';
 import { AppText } from '../common/AppText';
 
+const FRAME_SIZE = 52;
+const HALO_WIDTH = 4;
+
 interface ClusterBadgeProps {
   standCount: number;
   isSelected: boolean;
@@ -13,12 +16,20 @@ function abbreviateCount(count: number): string {
   return count < 1000 ? String(count) : `${Math.round(count / 1000)}k`;
 }
 
+function getDiameter(standCount: number): number {
+  if (standCount < 10) {
+    return 40;
+  }
+  return standCount < 100 ? 46 : FRAME_SIZE;
+}
+
 /** The child of a `MapMarker` whose `anchor` is `center`. Its size is fixed, as a bitmap needs. */
 export function ClusterBadge({ standCount, isSelected }: ClusterBadgeProps): ReactNode {
   const styles = useStyles();
+  const inset = (FRAME_SIZE - getDiameter(standCount)) / 2;
   return (
-    <View style={styles.frame}>
-      <View style={styles.halo} />
+    <View style={[styles.frame, { padding: inset + HALO_WIDTH }]}>
+      <View style={[styles.halo, { inset }]} />
       <View style={[styles.disc, isSelected && styles.selectedDisc]}>
         <AppText
           variant="secondary"
@@ -34,10 +45,9 @@ export function ClusterBadge({ standCount, isSelected }: ClusterBadgeProps): Rea
 }
 
 const useStyles = createStylesHook((colors) => ({
-  frame: { width: 46, height: 46, padding: 4 },
+  frame: { width: FRAME_SIZE, height: FRAME_SIZE },
   halo: {
     position: 'absolute',
-    inset: 0,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accent,
     opacity: 0.25,

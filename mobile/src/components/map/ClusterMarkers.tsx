@@ -23,7 +23,7 @@ function getGroupBounds(group: MarkerGroup<StandCluster>): Bounds {
   }
   const corners = group.flatMap((cluster) => getBoundsCorners(cluster.bbox));
   // A cluster's bbox is a grid cell, which already extends beyond its stands.
-  return createEnclosingBounds(anchor, corners, { scale: 1.1 });
+  return createEnclosingBounds(anchor, corners, { latScale: 1.2, lngScale: 1.1 });
 }
 
 /** The server's clusters. Those of neighboring cells are combined where they would overlap. */

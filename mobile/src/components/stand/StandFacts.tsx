@@ -1,6 +1,6 @@
 import { getFreshness, type StandSummary } from '@wayside/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useDevice';
 import { useDistanceText } from '../../hooks/useDistanceText';
 import { layout } from '../../styles/layout';
@@ -20,7 +20,7 @@ interface FactProps {
 export function StandHeading({ stand }: FactProps): ReactNode {
   const distanceText = useDistanceText(stand);
   return (
-    <View style={layout.row}>
+    <View style={styles.heading}>
       <AppText variant="heading" numberOfLines={2} style={layout.fill}>
         {stand.name}
       </AppText>
@@ -80,3 +80,5 @@ export function LatestCheckInText({ stand: { latestCheckIn } }: FactProps): Reac
     />
   );
 }
+
+const styles = StyleSheet.create({ heading: { ...layout.row, alignItems: 'baseline' } });
