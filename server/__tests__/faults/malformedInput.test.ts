@@ -18,6 +18,14 @@ const RUNS_PER_INPUT = 16;
 const RUNS_PER_SHARED_INPUT = 3;
 const JSON_PLACEHOLDER = 'JSON_PLACEHOLDER';
 
+// PostgreSQL refuses NUL in any text, so every input gets one whatever the seed.
+const NUL_TEXT_BY_PART = {
+  parameters: 'a%00b',
+  query: 'a%00b',
+  body: '"a\\u0000b"',
+  fields: 'a\0b',
+};
+
 const HEADERS_INPUT = {
   path: ['headers'],
   value: headersArbitrary,
@@ -98,12 +106,14 @@ describe.each(listRouterRoutes())('%s', (route) => {
   });
 
   test('returns no 5xx when one input is malformed', async () => {
-    const mutations = listInputs(buildCompleteRequest(fixture, route)).map(
-      ({ path, value, runCount = RUNS_PER_INPUT }) => ({
-        arbitrary: fc.record({ path: fc.constant(path), value }),
-        weight: runCount,
-      }),
-    );
+    const inputs = listInputs(buildCompleteRequest(fixture, route));
+    const examples = inputs
+      .filter((input) => input !== HEADERS_INPUT)
+      .map(({ path }) => [{ path, value: NUL_TEXT_BY_PART[path[0]] }]);
+    const mutations = inputs.map(({ path, value, runCount = RUNS_PER_INPUT }) => ({
+      arbitrary: fc.record({ path: fc.constant(path), value }),
+      weight: runCount,
+    }));
 
     await fc.assert(
       fc.asyncProperty(fc.oneof(...mutations), async (mutation) => {
@@ -121,6 +131,7 @@ describe.each(listRouterRoutes())('%s', (route) => {
         seed: SEED + listRouterRoutes().indexOf(route),
         numRuns: mutations.reduce((sum, { weight }) => sum + weight, 0),
         unbiased: true,
+        examples,
       },
     );
   });
