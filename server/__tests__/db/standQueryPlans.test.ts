@@ -1,9 +1,10 @@
 import { findStandDetail } from '../../src/db/standDetail';
 import { parseStandSearch } from '../../src/routes/standSearchParsing';
 import { listClusters, listStands } from '../../src/services/standSearch';
-import { createTestUser, PEACHAM } from '../support/builders';
+import { PEACHAM } from '../support/builders';
+import { countStandRowsRead } from '../support/queryPlans';
 import { createTestStands } from '../support/standSearch';
-import { dependencies, queryRows, setUpTestServer } from '../support/testServer';
+import { queryRows, setUpTestServer } from '../support/testServer';
 
 setUpTestServer();
 
@@ -22,17 +23,6 @@ beforeEach(async () => {
   );
   await queryRows('ANALYZE');
 });
-
-async function countStandRowsRead(operation) {
-  const user = await createTestUser();
-  const sql = `SELECT seq_tup_read + idx_tup_fetch AS "rowCount"
-    FROM pg_stat_xact_user_tables WHERE relname = 'stands'`;
-  return dependencies.database.runAsUser(user.id, async (db) => {
-    const before = await db.queryRow(sql);
-    await operation(db);
-    return (await db.queryRow(sql)).rowCount - before.rowCount;
-  });
-}
 
 test.each([
   {},

@@ -57,3 +57,11 @@ export async function insertImportedStands(
     [JSON.stringify(stands), source.updatedAt, source.attribution],
   );
 }
+
+/**
+ * Makes running servers replan their prepared statements. A plan for an almost empty table reads
+ * all of it, and would otherwise stay in use until autovacuum analyzes the table.
+ */
+export async function analyzeStandTables(db: Queryable): Promise<void> {
+  await db.executeStatement('ANALYZE stands, cell_counts, lexeme_counts');
+}

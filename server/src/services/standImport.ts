@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { DUPLICATE_RADIUS_METERS, type NewStand } from '@wayside/core';
 import { findStandsInAreas, lockDuplicateChecks, type NearbyStand } from '../db/nearbyStands';
-import { type ImportedStand, type ImportSource, insertImportedStands } from '../db/newStands';
+import {
+  analyzeStandTables,
+  type ImportedStand,
+  type ImportSource,
+  insertImportedStands,
+} from '../db/newStands';
 import type { Queryable } from '../db/queryable';
 import type { Dependencies } from '../dependencies';
 import { findConflicts, getConflictArea, selectNeighbors } from './duplicateCheck';
@@ -98,12 +103,12 @@ function describeConflict(grid: StandGrid<KnownStand>, stand: NewStand): string 
   if (neighbors.length >= MAX_NEIGHBOR_COUNT) {
     return `${neighbors.length} stands are already ${radius}; check the coordinates`;
   }
-  const { duplicate, isNearPrivateStand } = findConflicts(stand.name, neighbors);
+  const { duplicate, privateStand } = findConflicts(stand.name, neighbors);
   if (duplicate) {
     const source = duplicate.line ? `line ${duplicate.line}` : `existing, ${duplicate.status}`;
     return `duplicate of ${JSON.stringify(duplicate.name)} (${source}) ${radius}`;
   }
-  return isNearPrivateStand ? `a stand that was hidden as private is ${radius}` : null;
+  return privateStand ? `a stand that was hidden as private is ${radius}` : null;
 }
 
 async function filterByConflicts(db: Queryable, candidates: Candidate[]): Promise<FilteredRows> {
@@ -122,6 +127,11 @@ async function filterByConflicts(db: Queryable, candidates: Candidate[]): Promis
   return filtered;
 }
 
+// Neighbors then share table pages, and each batch changes the counts of few map cells.
+function sortByGeohash(candidates: Candidate[]): ImportedStand[] {
+  return candidates.map(({ stand }) => stand).sort((a, b) => a.geohash.localeCompare(b.geohash));
+}
+
 /** Adds the rows that pass the checks in one transaction, and returns a result for every row. */
 export function importStands(
   dependencies: ImportDependencies,
@@ -133,9 +143,10 @@ export function importStands(
     await lockDuplicateChecks(db);
     const { accepted, skipped } = await filterByConflicts(db, checkedRows.accepted);
     if (!options.isDryRun) {
-      for (const batch of splitIntoBatches(accepted.map(({ stand }) => stand))) {
+      for (const batch of splitIntoBatches(sortByGeohash(accepted))) {
         await insertImportedStands(db, batch, options);
       }
+      await analyzeStandTables(db);
     }
     return [...checkedRows.skipped, ...skipped, ...accepted.map(buildAcceptedResult)];
   });
