@@ -43,8 +43,12 @@ CREATE TABLE blocks (
 );
 CREATE INDEX ON blocks (blocked_user_id);
 
-CREATE FUNCTION is_moderator() RETURNS boolean LANGUAGE sql STABLE
-RETURN EXISTS (SELECT FROM users WHERE id = get_current_user_id() AND role = 'moderator');
+-- PL/pgSQL keeps its plans. An SQL function with a subquery is planned again for each statement.
+CREATE FUNCTION is_moderator() RETURNS boolean
+LANGUAGE plpgsql STABLE SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN EXISTS (SELECT FROM users WHERE id = get_current_user_id() AND role = 'moderator');
+END $$;
 
 -- The only part of another user's row that a request can read.
 CREATE VIEW user_profiles AS SELECT id, display_name FROM users;

@@ -119,11 +119,14 @@ CREATE VIEW approved_stands AS
 GRANT SELECT ON approved_stands TO wayside_app;
 
 -- True when the current user owns the stand and the stand is approved.
-CREATE FUNCTION is_stand_owner(target_stand_id uuid) RETURNS boolean LANGUAGE sql STABLE
-RETURN EXISTS (
-  SELECT FROM stand_owners JOIN approved_stands ON approved_stands.id = stand_id
-  WHERE stand_id = target_stand_id AND user_id = get_current_user_id()
-);
+CREATE FUNCTION is_stand_owner(target_stand_id uuid) RETURNS boolean
+LANGUAGE plpgsql STABLE SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN EXISTS (
+    SELECT FROM stand_owners JOIN approved_stands ON approved_stands.id = stand_id
+    WHERE stand_id = target_stand_id AND user_id = get_current_user_id()
+  );
+END $$;
 
 CREATE VIEW merged_stands AS SELECT id, merged_into FROM stands WHERE status = 'merged';
 GRANT SELECT ON merged_stands TO wayside_app;

@@ -5,6 +5,7 @@ CREATE TABLE favorites (
   PRIMARY KEY (user_id, stand_id)
 );
 CREATE INDEX ON favorites (stand_id);
+CREATE INDEX ON favorites (user_id, created_at, stand_id);
 
 CREATE TABLE follows (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -13,6 +14,7 @@ CREATE TABLE follows (
   PRIMARY KEY (user_id, stand_id)
 );
 CREATE INDEX ON follows (stand_id);
+CREATE INDEX ON follows (user_id, created_at, stand_id);
 
 -- A plan is the set of stops with one user_id and date.
 CREATE TABLE plan_stops (

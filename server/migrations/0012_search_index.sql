@@ -93,6 +93,10 @@ CREATE INDEX stands_nearest_index ON stands USING gist (
   location, unit_vector, search_vector tsvector_ops (siglen = 256), daily_open_span, season_days
 ) WHERE status = 'approved';
 
+-- Lets clusters filter every stand of an area without reading rows.
+CREATE INDEX stands_cluster_index ON stands USING gist (location)
+  INCLUDE (search_vector, open_minutes, daily_open_span, season_days) WHERE status = 'approved';
+
 CREATE VIEW searchable_stands AS
   SELECT id, summary, location, unit_vector, open_minutes, daily_open_span, season_days,
     name_vector, goods_vectors, search_vector

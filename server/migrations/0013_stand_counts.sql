@@ -103,7 +103,12 @@ BEGIN
       FROM new_stands WHERE status = 'approved'
     );
   END IF;
-  PERFORM update_cell_counts(changes), update_lexeme_counts(changes);
+  -- Most updates, such as a stock change, affect no count.
+  IF EXISTS (
+    SELECT FROM unnest(changes) GROUP BY lng, lat, categories, search_vector HAVING sum(delta) <> 0
+  ) THEN
+    PERFORM update_cell_counts(changes), update_lexeme_counts(changes);
+  END IF;
   RETURN NULL;
 END $$;
 CREATE TRIGGER update_stand_counts_after_insert AFTER INSERT ON stands

@@ -1,5 +1,7 @@
 CREATE INDEX stand_updates_feed_index ON stand_updates (stand_id, published_at, id)
   INCLUDE (author_id) WHERE status = 'approved';
+CREATE INDEX stand_updates_newest_index ON stand_updates (published_at, id)
+  INCLUDE (stand_id, author_id) WHERE status = 'approved';
 
 -- The sort keys of the feed, without content. Row-level security on stand_updates would look up the
 -- stand of every candidate row; this plain view reads the index alone.

@@ -137,6 +137,15 @@ describe('GET /feed', () => {
     expect((await getFeed()).items).toEqual([]);
   });
 
+  test('fills the page past many updates of a stand that the user does not follow', async () => {
+    const oldUpdate = await createTestUpdate(stand, owner, { publishedAt: subDays(new Date(), 1) });
+    const otherStand = await createTestStand();
+    await Promise.all(Array.from({ length: 30 }, () => createTestUpdate(otherStand, owner)));
+    const newUpdate = await createTestUpdate(stand, owner);
+
+    expect((await getFeed()).items).toMatchObject([{ id: newUpdate.id }, { id: oldUpdate.id }]);
+  });
+
   test('fills the page past the updates of hidden stands', async () => {
     const update = await createTestUpdate(stand, owner, { publishedAt: subDays(new Date(), 1) });
     await createTestUpdate(await followStand(await createHiddenStand()), owner);

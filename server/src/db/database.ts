@@ -1,4 +1,4 @@
-import { type ClientConfig, Pool, TypeOverrides, types } from 'pg';
+import { type ClientConfig, escapeLiteral, Pool, TypeOverrides, types } from 'pg';
 import type { Logger } from 'pino';
 import { ApiError } from '../errors';
 import { CONNECTION_CONFIG, handleConnectionErrors } from './connections';
@@ -40,12 +40,16 @@ function createPool(clientConfig: ClientConfig, logger: Logger, settings: string
   return pool;
 }
 
-async function runInTransaction<Result>(pool: Pool, operation: Operation<Result>): Promise<Result> {
+async function runInTransaction<Result>(
+  pool: Pool,
+  beginSql: string,
+  operation: Operation<Result>,
+): Promise<Result> {
   const client = await pool.connect().catch(throwDatabaseError);
   const db = createQueryable(client);
   let isConnectionBroken = false;
   try {
-    await db.executeStatement('BEGIN');
+    await client.query(beginSql).catch(throwDatabaseError);
     const result = await operation(db);
     await db.executeStatement('COMMIT');
     return result;
@@ -81,10 +85,9 @@ export function createDatabase(
   const guest = createQueryable(restrictedPool);
 
   function runAsUser<Result>(userId: string, operation: Operation<Result>): Promise<Result> {
-    return runInTransaction(restrictedPool, async (db) => {
-      await db.executeStatement(`SELECT set_config('app.user_id', $1, true)`, [userId]);
-      return operation(db);
-    });
+    // Two statements share a round trip only when they have no parameters.
+    const beginSql = `BEGIN; SET LOCAL app.user_id = ${escapeLiteral(userId)}`;
+    return runInTransaction(restrictedPool, beginSql, operation);
   }
 
   return {
@@ -92,7 +95,7 @@ export function createDatabase(
     privileged: createQueryable(privilegedPool),
     runAsUser,
     readAsViewer: (userId, operation) => (userId ? runAsUser(userId, operation) : operation(guest)),
-    runPrivileged: (operation) => runInTransaction(privilegedPool, operation),
+    runPrivileged: (operation) => runInTransaction(privilegedPool, 'BEGIN', operation),
     async close() {
       await Promise.all([privilegedPool.end(), restrictedPool.end()]);
     },

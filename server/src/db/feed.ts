@@ -1,36 +1,40 @@
 import type { FeedItem, Page, StandUpdate } from '@wayside/core';
-import { createPage, type PageRequest, type TimestampCursor } from './pagination';
+import { createPage, MAX_CURSOR, type PageRequest } from './pagination';
 import { STAND_UPDATE_JSON } from './projections';
 import type { Queryable } from './queryable';
 
-const FIRST_PAGE_CURSOR: TimestampCursor = ['infinity', 'ffffffff-ffff-ffff-ffff-ffffffffffff'];
+// Scanning this many index entries costs about as much as one index lookup.
+const SCANNED_UPDATES_PER_FOLLOW = 10;
 
-// A page of $1 rows comes from the $1 stands whose newest updates are the most recent, and has no
-// row older than the last of those updates. The query therefore reads one index entry for each
-// follow, a few more for those stands, and content only for the rows of the page.
+const KEYS_AFTER_CURSOR = 'SELECT * FROM feed_keys WHERE (published_at, id) < ($2, $3)';
+const NEWEST_FIRST = 'ORDER BY published_at DESC, id DESC';
+
+// Filters everyone's newest updates. IS TRUE makes the planner hash the follows instead of joining.
+const SCANNED_KEYS = `
+  SELECT * FROM (
+    ${KEYS_AFTER_CURSOR} ${NEWEST_FIRST}
+    LIMIT (SELECT count(*) * ${SCANNED_UPDATES_PER_FOLLOW} FROM follows)
+  ) key
+  WHERE (stand_id IN (SELECT stand_id FROM follows)) IS TRUE`;
+
+// Reads the newest updates of each followed stand.
+const LOOKED_UP_KEYS = `
+  SELECT key.* FROM follows,
+    LATERAL (${KEYS_AFTER_CURSOR} AND stand_id = follows.stand_id ${NEWEST_FIRST} LIMIT $1) key
+  ${NEWEST_FIRST}`;
+
+function buildPageSql(keysSql: string): string {
+  return `SELECT key.*, stand.name AS stand_name
+    FROM (${keysSql}) key JOIN approved_stands stand ON stand.id = key.stand_id
+    ${NEWEST_FIRST} LIMIT $1`;
+}
+
+// With many follows, the scan usually fills the page. The lookups run only when it does not.
 const FEED_PAGE_SQL = `
-  WITH newest_by_stand AS (
-    SELECT follow.stand_id, newest.published_at, newest.id
-    FROM follows follow CROSS JOIN LATERAL (
-      SELECT published_at, id FROM feed_keys
-      WHERE stand_id = follow.stand_id AND (published_at, id) < ($2, $3)
-      ORDER BY published_at DESC, id DESC LIMIT 1
-    ) newest
-    ORDER BY newest.published_at DESC, newest.id DESC
-  ), recent_stands AS (
-    SELECT stand.id, stand.name, newest.published_at
-    FROM newest_by_stand newest JOIN approved_stands stand ON stand.id = newest.stand_id
-    ORDER BY newest.published_at DESC, newest.id DESC LIMIT $1
-  ), page AS (
-    SELECT candidate.id, candidate.published_at, stand.name AS stand_name
-    FROM recent_stands stand CROSS JOIN LATERAL (
-      SELECT published_at, id FROM feed_keys
-      WHERE stand_id = stand.id AND (published_at, id) < ($2, $3) AND published_at >= coalesce(
-        (SELECT min(published_at) FROM recent_stands HAVING count(*) = $1), '-infinity'
-      )
-      ORDER BY published_at DESC, id DESC LIMIT $1
-    ) candidate
-    ORDER BY candidate.published_at DESC, candidate.id DESC LIMIT $1
+  WITH scanned AS (${buildPageSql(SCANNED_KEYS)}), page AS (
+    SELECT * FROM scanned WHERE (SELECT count(*) FROM scanned) = $1
+    UNION ALL
+    SELECT * FROM (${buildPageSql(LOOKED_UP_KEYS)}) looked_up WHERE (SELECT count(*) FROM scanned) < $1
   )
   SELECT ${STAND_UPDATE_JSON} AS update, page.stand_name AS "standName",
     format_timestamp(page.published_at) AS "publishedAt"
@@ -44,7 +48,7 @@ interface FeedRow extends Pick<FeedItem, 'standName' | 'publishedAt'> {
 /** Returns the public updates of the stands that the current user follows, newest first. */
 export async function findFeedPage(
   db: Queryable,
-  { limit, cursor = FIRST_PAGE_CURSOR }: PageRequest,
+  { limit, cursor = MAX_CURSOR }: PageRequest,
 ): Promise<Page<FeedItem>> {
   const rows = await db.queryRows<FeedRow>(FEED_PAGE_SQL, [limit + 1, ...cursor]);
   const pageRows = rows.map(({ update, standName, publishedAt }) => ({

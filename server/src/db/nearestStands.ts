@@ -1,5 +1,5 @@
 import { type Coordinates, splitAtAntimeridian } from '@wayside/core';
-import { encodeCursor, type PageRequest } from './pagination';
+import { encodeCursor, type PageRequest, type SerializedPage } from './pagination';
 import { GOODS_ITEM_JSON } from './projections';
 import type { Queryable } from './queryable';
 import { type BindParameter, buildStatement } from './sqlParameters';
@@ -11,12 +11,6 @@ export type DistanceCursor = [distance: number, id: string];
 export interface NearestStandsRequest extends PageRequest<DistanceCursor> {
   criteria: StandCriteria;
   origin: Coordinates;
-}
-
-export interface SerializedPage {
-  /** A JSON array of `StandSummary`. */
-  itemsJson: string;
-  nextCursor: string | null;
 }
 
 /** Returns SQL for the nearest stands' `id`, `summary`, `name_vector` and `distance`, in order. */
@@ -72,7 +66,7 @@ function buildSummarySql(
   ), stand.summary::text)`;
 }
 
-/** Concatenates the stored summaries, which is much faster than parsing and serializing them. */
+/** Lists `StandSummary` by concatenating the stored summaries. */
 export async function findNearestStands(
   db: Queryable,
   request: NearestStandsRequest,

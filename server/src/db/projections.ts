@@ -21,19 +21,21 @@ export const PHOTO_JSON = `json_build_object(
 )`;
 
 /** `StandUpdate` from `stand_updates stand_update`. */
-export const STAND_UPDATE_JSON = `json_build_object(
-  'id', stand_update.id,
-  'standId', stand_update.stand_id,
-  'text', stand_update.text,
-  'photoId', (SELECT id FROM photos WHERE update_id = stand_update.id AND status <> 'rejected'),
-  'photo', (
-    SELECT ${PHOTO_JSON} FROM photos photo
-    WHERE photo.update_id = stand_update.id AND photo.status <> 'rejected'
-  ),
-  'status', stand_update.status,
-  'heldAt', format_timestamp(stand_update.held_at),
-  'checkReason', stand_update.check_reason,
-  'authorName', (SELECT display_name FROM user_profiles WHERE id = stand_update.author_id),
-  'isAuthor', stand_update.author_id IS NOT DISTINCT FROM get_current_user_id(),
-  'createdAt', format_timestamp(stand_update.effective_at)
+export const STAND_UPDATE_JSON = `(
+  SELECT json_build_object(
+    'id', stand_update.id,
+    'standId', stand_update.stand_id,
+    'text', stand_update.text,
+    'photoId', photo.id,
+    'photo', CASE WHEN photo.id IS NOT NULL THEN ${PHOTO_JSON} END,
+    'status', stand_update.status,
+    'heldAt', format_timestamp(stand_update.held_at),
+    'checkReason', stand_update.check_reason,
+    'authorName', author.display_name,
+    'isAuthor', author.id IS NOT DISTINCT FROM get_current_user_id(),
+    'createdAt', format_timestamp(stand_update.effective_at)
+  )
+  FROM user_profiles author
+  LEFT JOIN photos photo ON photo.update_id = stand_update.id AND photo.status <> 'rejected'
+  WHERE author.id = stand_update.author_id
 )`;

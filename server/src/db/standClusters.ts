@@ -9,6 +9,7 @@ const STAND_PART_COLUMNS = `stand.location[0] AS lng, stand.location[1] AS lat, 
   stand.location[0] * 1e6 AS lng_sum, stand.location[1] * 1e6 AS lat_sum`;
 const CELL_PART_COLUMNS = `column_index * cell_size AS lng, row_index * cell_size AS lat,
   stand_count, lng_sum, lat_sum`;
+const CLUSTER_INDEX_COLUMNS = 'location, search_vector, open_minutes, daily_open_span, season_days';
 
 type GridAxis = 'column_index' | 'row_index';
 
@@ -63,9 +64,14 @@ function buildStandPartsSql(
   criteria: StandCriteria,
   bindParameter: BindParameter,
 ): string {
-  return `SELECT ${STAND_PART_COLUMNS} FROM searchable_stands stand
-    WHERE stand.location <@ ${bindParameter(formatBox(area))}::box
-      AND ${buildFilterCondition(criteria, bindParameter)}`;
+  const standsInArea = `FROM searchable_stands WHERE location <@ ${bindParameter(formatBox(area))}::box`;
+  // Search words can be rare, so the index should apply them. Many stands pass the other filters,
+  // and OFFSET 0 keeps those outside an index-only scan of stands_cluster_index.
+  const standsSql = criteria.searchQuery
+    ? `SELECT * ${standsInArea}`
+    : `SELECT ${CLUSTER_INDEX_COLUMNS} ${standsInArea} OFFSET 0`;
+  return `SELECT ${STAND_PART_COLUMNS} FROM (${standsSql}) stand
+    WHERE ${buildFilterCondition(criteria, bindParameter)}`;
 }
 
 function hasCellCounts({ categories, hours, searchQuery }: StandCriteria): boolean {

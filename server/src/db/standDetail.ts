@@ -54,10 +54,9 @@ export const STAND_DETAIL_JSON = `stand.summary::jsonb || jsonb_build_object(
 
 /** A merged `standId` resolves to the target stand. Null when the viewer may not see the stand. */
 export async function findStandDetail(db: Queryable, standId: string): Promise<StandDetail | null> {
-  // Under row-level security, the primary key serves a subquery but not a bare coalesce.
   const row = await db.queryOptionalRow<{ detail: StandDetail }>(
     `SELECT ${STAND_DETAIL_JSON} AS detail FROM stands stand
-     WHERE stand.id = (SELECT coalesce((SELECT merged_into FROM merged_stands WHERE id = $1), $1))`,
+     WHERE stand.id = (SELECT get_surviving_stand_id($1))`,
     [standId],
   );
   return row?.detail ?? null;

@@ -1,5 +1,10 @@
-import type { Page, StandSummary } from '@wayside/core';
-import { createPage, type PageRequest, type PageRow } from './pagination';
+import {
+  createSerializedPage,
+  MAX_CURSOR,
+  type PageRequest,
+  type PageRow,
+  type SerializedPage,
+} from './pagination';
 import type { Queryable } from './queryable';
 
 /** Each name is both a table and a path. Row-level security limits the table to the current user. */
@@ -28,19 +33,19 @@ export async function deleteListEntry(
   ]);
 }
 
-/** Returns the list's approved stands, most recently added first. */
+/** Lists `StandSummary`: the list's approved stands, most recently added first. */
 export async function findStandsInList(
   db: Queryable,
   listName: StandListName,
-  { limit, cursor }: PageRequest,
-): Promise<Page<StandSummary>> {
-  const rows = await db.queryRows<PageRow<StandSummary>>(
-    `SELECT stand.summary AS item,
+  { limit, cursor = MAX_CURSOR }: PageRequest,
+): Promise<SerializedPage> {
+  const rows = await db.queryRows<PageRow<string>>(
+    `SELECT stand.summary::text AS item,
        json_build_array(format_timestamp(entry.created_at), entry.stand_id) AS cursor
      FROM ${listName} entry JOIN approved_stands stand ON stand.id = entry.stand_id
-     WHERE $2::timestamptz IS NULL OR (entry.created_at, entry.stand_id) < ($2, $3::uuid)
-     ORDER BY entry.created_at DESC, entry.stand_id DESC LIMIT $1`,
-    [limit + 1, cursor?.[0], cursor?.[1]],
+     WHERE (entry.created_at, entry.stand_id) < ($1, $2)
+     ORDER BY entry.created_at DESC, entry.stand_id DESC LIMIT $3`,
+    [...cursor, limit + 1],
   );
-  return createPage(rows, limit);
+  return createSerializedPage(rows, limit);
 }

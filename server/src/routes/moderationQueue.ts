@@ -1,5 +1,5 @@
-import { idSchema, type Page } from '@wayside/core';
-import type { Response, Router } from 'express';
+import { idSchema } from '@wayside/core';
+import type { Router } from 'express';
 import * as v from 'valibot';
 import {
   countQueueItems,
@@ -20,6 +20,7 @@ import {
   parsePageRequest,
   timestampSchema,
 } from './requestParsing';
+import { sendSerializedPage } from './responses';
 
 const TIMESTAMP_ORDERED_LISTS = {
   held: listHeldItems,
@@ -30,13 +31,6 @@ const TIMESTAMP_ORDERED_LISTS = {
 
 const reportPageSchema = createPageSchema(v.tuple([v.picklist([0, 1]), timestampSchema, idSchema]));
 
-/** `items` are JSON texts, which are sent without being parsed. */
-function sendJsonPage(response: Response, { items, nextCursor }: Page<string>): void {
-  response
-    .type('json')
-    .send(`{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`);
-}
-
 export function registerModerationQueueRoutes(router: Router, { database }: Dependencies): void {
   router.get('/moderation/counts', async (request, response) => {
     requireModerator(request);
@@ -46,14 +40,14 @@ export function registerModerationQueueRoutes(router: Router, { database }: Depe
   for (const [name, listItems] of Object.entries(TIMESTAMP_ORDERED_LISTS)) {
     router.get(`/moderation/${name}`, async (request, response) => {
       requireModerator(request);
-      sendJsonPage(response, await listItems(database.privileged, parsePageRequest(request)));
+      sendSerializedPage(response, await listItems(database.privileged, parsePageRequest(request)));
     });
   }
 
   router.get('/moderation/reports', async (request, response) => {
     requireModerator(request);
     const page = parseInput(reportPageSchema, request.query);
-    sendJsonPage(response, await listOpenReports(database.privileged, page));
+    sendSerializedPage(response, await listOpenReports(database.privileged, page));
   });
 
   router.get('/moderation/stands/:id', async (request, response) => {

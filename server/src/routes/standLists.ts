@@ -4,6 +4,7 @@ import type { Dependencies } from '../dependencies';
 import { requireUser } from '../middleware/authentication';
 import { addStandToList, removeStandFromList, type StandListEntry } from '../services/standLists';
 import { parseIdParameter, parsePageRequest } from './requestParsing';
+import { sendSerializedPage } from './responses';
 
 function parseListEntry(request: Request, listName: StandListName): StandListEntry {
   const userId = requireUser(request).id;
@@ -15,7 +16,8 @@ export function registerStandListRoutes(router: Router, { database }: Dependenci
     router.get(`/${listName}`, async (request, response) => {
       const userId = requireUser(request).id;
       const page = parsePageRequest(request);
-      response.json(await database.runAsUser(userId, (db) => findStandsInList(db, listName, page)));
+      const stands = await database.runAsUser(userId, (db) => findStandsInList(db, listName, page));
+      sendSerializedPage(response, stands);
     });
 
     router.put(`/${listName}/:standId`, async (request, response) => {

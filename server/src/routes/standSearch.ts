@@ -2,18 +2,19 @@ import type { Page, StandCluster } from '@wayside/core';
 import type { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { listClusters, listStands, listSuggestions } from '../services/standSearch';
+import { sendSerializedPage } from './responses';
 import { parseDistancePageRequest, parseOrigin, parseStandSearch } from './standSearchParsing';
 
 export function registerStandSearchRoutes(router: Router, { database }: Dependencies): void {
   router.get('/stands', async ({ query }, response) => {
     const search = parseStandSearch(query);
-    const { itemsJson, nextCursor } = await listStands(
+    const page = await listStands(
       database.guest,
       search,
       parseOrigin(query, search.bounds),
       parseDistancePageRequest(query),
     );
-    response.type('json').send(`{"items":${itemsJson},"nextCursor":${JSON.stringify(nextCursor)}}`);
+    sendSerializedPage(response, page);
   });
 
   router.get('/stands/clusters', async ({ query }, response) => {

@@ -9,8 +9,8 @@ import {
   type StandSummary,
 } from '@wayside/core';
 import { findGoodsNames } from '../db/goodsSuggestions';
-import { type DistanceCursor, findNearestStands, type SerializedPage } from '../db/nearestStands';
-import type { PageRequest } from '../db/pagination';
+import { type DistanceCursor, findNearestStands } from '../db/nearestStands';
+import type { PageRequest, SerializedPage } from '../db/pagination';
 import type { Queryable } from '../db/queryable';
 import { findStandClusters } from '../db/standClusters';
 import { buildSearchQuery, type StandCriteria } from '../db/standFilters';

@@ -14,6 +14,7 @@ const MODERATION_STAND_FIELDS = `
   'accessNote', stand.access_note,
   'status', stand.status,
   'hiddenBy', stand.hidden_by,
+  'isHiddenAsPrivate', stand.is_hidden_as_private,
   'owners', ARRAY(
     SELECT json_build_object(${MODERATION_USER_FIELDS})
     FROM stand_owners JOIN users ON users.id = user_id
@@ -23,7 +24,7 @@ const MODERATION_STAND_FIELDS = `
 // Joins the two objects as text, which avoids a conversion to jsonb and back for each row.
 function extendStandSummary(fields: string): string {
   return `(
-    left(stand.summary::text, -1) || ',' || substr(json_build_object(${fields})::text, 2)
+    left(json_build_object(${fields})::text, -1) || ',' || right(stand.summary::text, -1)
   )::json`;
 }
 

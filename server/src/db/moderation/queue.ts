@@ -1,8 +1,16 @@
 // Each list selects the rows of one page from an index, and returns each item as JSON text.
 // LIMIT is a subquery because, with a plain parameter, PostgreSQL plans the statement on every call.
-import type { ModerationCounts, ModerationStand, Page } from '@wayside/core';
+import type { ModerationCounts, ModerationStand } from '@wayside/core';
 import { CLAIM_FIELDS } from '../claims';
-import { createPage, type PageRequest, type PageRow, type TimestampCursor } from '../pagination';
+import {
+  createSerializedPage,
+  MAX_CURSOR,
+  MIN_CURSOR,
+  type PageRequest,
+  type PageRow,
+  type SerializedPage,
+  type TimestampCursor,
+} from '../pagination';
 import { PHOTO_JSON } from '../projections';
 import type { Queryable } from '../queryable';
 import { REPORT_FIELDS } from '../reports';
@@ -14,10 +22,6 @@ import {
 } from './projections';
 
 export type ReportCursor = [priority: number, ...TimestampCursor];
-
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
-const MIN_CURSOR: TimestampCursor = ['-infinity', NIL_UUID];
-const MAX_CURSOR: TimestampCursor = ['infinity', NIL_UUID];
 
 const IS_HELD = `status = 'pending' AND held_at IS NOT NULL`;
 
@@ -44,7 +48,7 @@ export function countQueueItems(db: Queryable): Promise<ModerationCounts> {
 export async function listHeldItems(
   db: Queryable,
   { limit, cursor = MIN_CURSOR }: PageRequest,
-): Promise<Page<string>> {
+): Promise<SerializedPage> {
   const rows = await db.queryRows<PageRow<string>>(
     `SELECT json_build_object(
          'id', held.id,
@@ -62,14 +66,14 @@ export async function listHeldItems(
      ORDER BY held.held_at, held.id`,
     [...cursor, limit + 1],
   );
-  return createPage(rows, limit);
+  return createSerializedPage(rows, limit);
 }
 
 /** Lists `QueuedClaim`: oldest first. */
 export async function listPendingClaims(
   db: Queryable,
   { limit, cursor = MIN_CURSOR }: PageRequest,
-): Promise<Page<string>> {
+): Promise<SerializedPage> {
   const rows = await db.queryRows<PageRow<string>>(
     `SELECT json_build_object(${CLAIM_FIELDS},
          'stand', (SELECT ${MODERATION_STAND_JSON} FROM stands stand WHERE id = claim.stand_id),
@@ -85,14 +89,14 @@ export async function listPendingClaims(
      ORDER BY created_at, id LIMIT (SELECT $3::integer)`,
     [...cursor, limit + 1],
   );
-  return createPage(rows, limit);
+  return createSerializedPage(rows, limit);
 }
 
 /** Lists `QueuedReport`: `private` and `unsafe` first, then oldest first. */
 export async function listOpenReports(
   db: Queryable,
   { limit, cursor = [0, ...MIN_CURSOR] }: PageRequest<ReportCursor>,
-): Promise<Page<string>> {
+): Promise<SerializedPage> {
   const rows = await db.queryRows<PageRow<string>>(
     `SELECT json_build_object(${REPORT_FIELDS},
          ${buildSubjectFields({
@@ -114,14 +118,14 @@ export async function listOpenReports(
      ORDER BY report.priority, report.created_at, report.id`,
     [...cursor, limit + 1],
   );
-  return createPage(rows, limit);
+  return createSerializedPage(rows, limit);
 }
 
 /** Lists `HiddenStand`: most recently hidden first. */
 export async function listHiddenStands(
   db: Queryable,
   { limit, cursor = MAX_CURSOR }: PageRequest,
-): Promise<Page<string>> {
+): Promise<SerializedPage> {
   const rows = await db.queryRows<PageRow<string>>(
     `SELECT ${HIDDEN_STAND_JSON}::text AS item,
        json_build_array(format_timestamp(hidden_at), id) AS cursor
@@ -129,14 +133,14 @@ export async function listHiddenStands(
      ORDER BY hidden_at DESC, id DESC LIMIT (SELECT $3::integer)`,
     [...cursor, limit + 1],
   );
-  return createPage(rows, limit);
+  return createSerializedPage(rows, limit);
 }
 
 /** Lists `SuspendedUser`: most recently suspended first. */
 export async function listSuspendedUsers(
   db: Queryable,
   { limit, cursor = MAX_CURSOR }: PageRequest,
-): Promise<Page<string>> {
+): Promise<SerializedPage> {
   const rows = await db.queryRows<PageRow<string>>(
     `SELECT json_build_object(${MODERATION_USER_FIELDS},
          'suspensionReason', suspension_reason,
@@ -147,7 +151,7 @@ export async function listSuspendedUsers(
      ORDER BY suspended_at DESC, id DESC LIMIT (SELECT $3::integer)`,
     [...cursor, limit + 1],
   );
-  return createPage(rows, limit);
+  return createSerializedPage(rows, limit);
 }
 
 /** A merged `standId` resolves to the target stand. */
