@@ -18,6 +18,7 @@ export interface ModerationStand extends StandSummary {
   status: StandStatus;
   /** `reports` for a stand hidden automatically; `moderator` when only Restore brings it back. */
   hiddenBy: 'reports' | 'moderator' | null;
+  isHiddenAsPrivate: boolean;
   owners: ModerationUser[];
 }
 

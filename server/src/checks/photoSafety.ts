@@ -5,7 +5,8 @@ const HOLD_SEXY_SCORE = 0.7;
 const REJECT_EXPLICIT_SCORE = 0.98;
 
 const REJECT_REASON = 'The photo appears to show adult content.';
-const HOLD_REASON = 'A moderator needs to check the photo first.';
+const HOLD_REASON =
+  'The safety check wasn’t sure about this photo, so a moderator will look at it.';
 
 export type ModelName = 'MobileNetV2' | 'MobileNetV2Mid';
 

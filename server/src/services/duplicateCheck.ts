@@ -11,7 +11,8 @@ import type { NearbyStand } from '../db/nearbyStands';
 export interface StandConflicts<Stand> {
   /** The nearest stand with a similar name, an approved one if possible. */
   duplicate: Stand | undefined;
-  isNearPrivateStand: boolean;
+  /** The nearest stand that is hidden as private. */
+  privateStand: Stand | undefined;
 }
 
 /** Returns the area that contains every stand that can conflict with one at `coordinates`. */
@@ -38,7 +39,7 @@ export function findConflicts<Stand extends NearbyStand>(
   const matches = neighbors.filter((neighbor) => areStandNamesSimilar(name, neighbor.name));
   return {
     duplicate: matches.find((match) => match.status === 'approved') ?? matches[0],
-    isNearPrivateStand: neighbors.some(
+    privateStand: neighbors.find(
       (neighbor) => neighbor.status === 'hidden' && neighbor.isHiddenAsPrivate,
     ),
   };

@@ -68,14 +68,11 @@ async function loadConflicts(
   return findConflicts(stand.name, selectNeighbors(stand, candidates));
 }
 
-function checkConflicts({
-  duplicate,
-  isNearPrivateStand,
-}: StandConflicts<NearbyStand>): CheckResult {
+function checkConflicts({ duplicate, privateStand }: StandConflicts<NearbyStand>): CheckResult {
   if (duplicate && duplicate.status !== 'hidden') {
     return { verdict: 'hold', reason: DUPLICATE_REASON };
   }
-  if (duplicate || isNearPrivateStand) {
+  if (duplicate || privateStand) {
     return { verdict: 'hold', reason: GENERIC_HOLD_REASON };
   }
   return { verdict: 'approve' };
@@ -94,8 +91,10 @@ export function checkStand({ database, landIndex }: Dependencies, id: string): P
       checkStandContent(landIndex, stand),
       checkConflicts(conflicts),
     ]);
-    if (result.verdict === 'hold' && conflicts.duplicate) {
-      await saveDuplicateOfId(db, id, conflicts.duplicate.id);
+    // A moderator must see the private stand before approving a listing of the same home.
+    const conflictingStand = conflicts.privateStand ?? conflicts.duplicate;
+    if (result.verdict === 'hold' && conflictingStand) {
+      await saveDuplicateOfId(db, id, conflictingStand.id);
     }
     await saveCheckResult(db, { contentType: 'stand', id }, result);
   });
