@@ -13,7 +13,7 @@ export const locationProvider: LocationProvider = {
           }),
         (error) =>
           resolve({ status: error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable' }),
-        { timeout: POSITION_TIMEOUT_MS },
+        { timeout: POSITION_TIMEOUT_MS, maximumAge: Infinity },
       );
     }),
 };

@@ -3,9 +3,10 @@ import { version } from '../../package.json';
 import { readQueueEntries } from '../../src/offline/queueStorage';
 import { buildOwnedStand, buildPage, buildUser } from '../support/builders';
 import { dropConnection } from '../support/fakeApi';
-import { pressButton, setUpFixedClock } from '../support/fixedClock';
+import { setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { renderScreen, setOnline } from '../support/renderScreen';
-import { enterText, pressByRole } from './interactions';
+import { enterText, pressByRole } from '../support/interactions';
 
 async function refocusProfile() {
   await pressButton('About');

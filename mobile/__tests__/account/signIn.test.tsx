@@ -7,9 +7,10 @@ import {
   dropConnection,
   withholdResponse,
 } from '../support/fakeApi';
-import { advanceClock, pressButton, setUpFixedClock } from '../support/fixedClock';
+import { advanceClock, setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
-import { enterText, pressByRole } from './interactions';
+import { enterText, pressByRole } from '../support/interactions';
 
 const EMAIL = 'robin@wayside.test';
 const RETRY_TEXT = 'Couldn’t reach Wayside. Check your connection and try again.';

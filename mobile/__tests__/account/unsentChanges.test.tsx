@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildUser } from '../support/builders';
 import { withholdResponse } from '../support/fakeApi';
-import { pressButton, setUpFixedClock } from '../support/fixedClock';
+import { setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
 import { buildPhotoUpload, buildStandWrite } from '../support/testServices';
 import { createAdaptersWithEntry } from './storedQueue';

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pressByRole } from '../account/interactions';
-import { pressButton, setUpFixedClock } from '../support/fixedClock';
+import { pressByRole } from '../support/interactions';
+import { setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { renderAddStand, submitStand } from './addStandForm';
 
 async function renderInMode(modeLabel) {

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { enterText } from '../account/interactions';
+import { enterText } from '../support/interactions';
 import { buildPage, buildStand } from '../support/builders';
 import { createFakeAdapters, DEFAULT_POSITION } from '../support/fakeAdapters';
 import { createFakeApi } from '../support/fakeApi';
-import { pressButton, setUpFixedClock } from '../support/fixedClock';
+import { setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { setOnline } from '../support/renderScreen';
 import { MAP_CENTER, renderAddStand, submitStand } from './addStandForm';
 

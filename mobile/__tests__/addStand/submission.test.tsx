@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { SPACING } from '../../src/styles/theme';
-import { enterText } from '../account/interactions';
-import { pressButton, setUpFixedClock } from '../support/fixedClock';
+import { enterText } from '../support/interactions';
+import { setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { setOnline } from '../support/renderScreen';
 import { fillRequiredFields, renderAddStand, submitStand } from './addStandForm';
 

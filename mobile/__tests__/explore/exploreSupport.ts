@@ -3,7 +3,8 @@ import { createBoundsAround, getBoundsCenter, isInBounds, WEEKDAYS } from '@ways
 import { buildPage, buildStand } from '../support/builders';
 import { createFakeAdapters, DEFAULT_POSITION } from '../support/fakeAdapters';
 import { createFakeApi } from '../support/fakeApi';
-import { advanceClock, pressButton } from '../support/fixedClock';
+import { advanceClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
 
 /** Covers the search field's debounce, a read's retry and the cache's throttled save. */

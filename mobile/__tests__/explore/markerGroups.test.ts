@@ -1,4 +1,4 @@
-import { groupMarkers, MAX_MARKER_COUNT } from '../../src/utils/markerGroups';
+import { groupMarkers, MAX_MARKER_COUNT } from '../../src/utils/explore/markerGroups';
 
 // One degree of longitude is 100 points.
 const VIEWPORT = { bounds: [-2, -2, 2, 2], widthPoints: 400 };

@@ -1,4 +1,4 @@
-import { findIntendedPlace, listGoodsNames } from '../../src/utils/suggestions';
+import { findIntendedPlace, listGoodsNames } from '../../src/utils/explore/suggestions';
 
 function buildSuggestions(placeLabel, { goodsName, standName }) {
   return {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { FEED_POLL_INTERVAL_MS } from '../../src/hooks/useFeed';
+import { FEED_POLL_INTERVAL_MS } from '../../src/hooks/following/useFeed';
 import {
   buildPage,
   buildPhoto,
@@ -8,7 +8,8 @@ import {
   buildUser,
 } from '../support/builders';
 import { createFakeApi } from '../support/fakeApi';
-import { advanceClock, pressButton, pressControl, setUpFixedClock } from '../support/fixedClock';
+import { advanceClock, setUpFixedClock } from '../support/fixedClock';
+import { pressButton, pressControl } from '../support/interactions';
 import { renderScreen, setOnline } from '../support/renderScreen';
 import { buildFeedItem, returnToForeground } from './followingSupport';
 

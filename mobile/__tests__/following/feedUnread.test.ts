@@ -1,4 +1,4 @@
-import { formatUnreadBadge, isUnread } from '../../src/utils/feedUnread';
+import { formatUnreadBadge, isUnread } from '../../src/utils/following/feedUnread';
 import { buildFeedItem } from './followingSupport';
 
 test('counts the items that were published after feedReadAt', () => {

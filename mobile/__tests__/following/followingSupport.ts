@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns/subMinutes';
 import { AppState } from 'react-native';
 import { buildSession, buildUpdate } from '../support/builders';
-import { advanceClock, NOW, pressControl } from '../support/fixedClock';
+import { advanceClock, NOW } from '../support/fixedClock';
+import { pressControl } from '../support/interactions';
 
 export function buildFeedItem({ ageMinutes = 5, ...fields } = {}) {
   const publishedAt = subMinutes(NOW, ageMinutes).toISOString();

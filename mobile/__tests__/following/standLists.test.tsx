@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage, buildStandDetail, buildUser } from '../support/builders';
 import { createFakeApi } from '../support/fakeApi';
-import { advanceClock, pressButton, pressControl, setUpFixedClock } from '../support/fixedClock';
+import { advanceClock, setUpFixedClock } from '../support/fixedClock';
+import { pressButton, pressControl } from '../support/interactions';
 import { renderScreen, setOnline } from '../support/renderScreen';
 
 const stands = [buildStandDetail({ name: 'Alder' }), buildStandDetail({ name: 'Birch' })];

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { getQueueKey } from '../../src/offline/storageKeys';
 import { buildPage, buildStandDetail, buildUser } from '../support/builders';
 import { createFakeApi, withholdResponse } from '../support/fakeApi';
-import { advanceClock, pressControl, setUpFixedClock } from '../support/fixedClock';
+import { advanceClock, setUpFixedClock } from '../support/fixedClock';
+import { pressControl } from '../support/interactions';
 import { renderScreen, setOnline } from '../support/renderScreen';
 import { completeSignIn } from './followingSupport';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MAX_CONCURRENT_PREFETCHES, PREFETCH_STALE_TIME_MS } from '../../src/offline/standPrefetch';
-import { createStop } from '../../src/utils/planEdits';
+import { createStop } from '../../src/utils/plan/planEdits';
 import { pickSummaryFields } from '../../src/utils/standSummary';
 import {
   buildGoodsItem,

@@ -15,6 +15,7 @@ export function buildModerationStand(fields = {}) {
     accessNote: null,
     status: 'approved',
     hiddenBy: null,
+    isHiddenAsPrivate: false,
     owners: [],
     ...fields,
   });

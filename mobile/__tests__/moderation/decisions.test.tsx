@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressByRole } from '../account/interactions';
+import { enterText, pressByRole } from '../support/interactions';
 import { buildPage } from '../support/builders';
 import { buildErrorResponse, dropConnection, withholdResponse } from '../support/fakeApi';
-import { pressButton, setUpFixedClock } from '../support/fixedClock';
+import { setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { setOnline } from '../support/renderScreen';
 import {
   buildHeldStand,

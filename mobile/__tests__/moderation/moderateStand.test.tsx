@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressByRole } from '../account/interactions';
+import { enterText, pressByRole } from '../support/interactions';
 import { buildPage, buildStand } from '../support/builders';
 import { createFakeApi, withholdResponse } from '../support/fakeApi';
-import { pressButton, setUpFixedClock } from '../support/fixedClock';
+import { setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { buildHiddenStand, buildMember, buildModerationStand } from './builders';
 import { getSentDecisions, renderAsModerator } from './renderAsModerator';
 

@@ -1,5 +1,8 @@
-import { shareItemsById } from '../../src/utils/itemSharing';
-import { buildHeldItemVerdicts, buildReportVerdicts } from '../../src/utils/queueVerdicts';
+import { shareItemsById } from '../../src/utils/moderation/itemSharing';
+import {
+  buildHeldItemVerdicts,
+  buildReportVerdicts,
+} from '../../src/utils/moderation/queueVerdicts';
 import { buildPage } from '../support/builders';
 import {
   buildHeldStand,

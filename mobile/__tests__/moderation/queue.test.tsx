@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPhoto, buildUser } from '../support/builders';
-import { advanceClock, pressButton, setUpFixedClock } from '../support/fixedClock';
+import { advanceClock, setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { renderScreen, setOnline } from '../support/renderScreen';
 import {
   buildHeldStand,
@@ -90,4 +91,12 @@ describe('with 200 items', () => {
     const cursors = api.getRequests('GET /moderation/held').map(({ query }) => query.cursor);
     expect(cursors).toEqual([undefined, '50']);
   });
+});
+
+test('warns that a held stand is next to one hidden as private', async () => {
+  const duplicateOf = buildModerationStand({ status: 'hidden', isHiddenAsPrivate: true });
+
+  await renderQueue('held', [buildHeldStand({ duplicateOf })]);
+
+  expect(await screen.findByText(/hidden as someone’s private home/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { pressByRole } from '../account/interactions';
+import { pressByRole } from '../support/interactions';
 import { buildPage, buildUser } from '../support/builders';
 import { createFakeApi } from '../support/fakeApi';
 import { advanceClock } from '../support/fixedClock';

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { pressByRole } from '../account/interactions';
+import { pressByRole } from '../support/interactions';
 import { buildGoodsItem, buildOwnedStand, buildUser } from '../support/builders';
 import { buildErrorResponse } from '../support/fakeApi';
-import { NOW, pressButton, setUpFixedClock } from '../support/fixedClock';
+import { NOW, setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { renderScreen, setOnline } from '../support/renderScreen';
 import { getSentBodies, renderAsOwner } from './renderAsOwner';
 

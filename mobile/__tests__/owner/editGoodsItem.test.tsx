@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { MAX_GOODS_ITEMS } from '@wayside/core';
-import { enterText, pressByRole } from '../account/interactions';
+import { enterText, pressByRole } from '../support/interactions';
 import { buildGoodsItem, buildOwnedStand } from '../support/builders';
-import { pressButton, setUpFixedClock } from '../support/fixedClock';
+import { setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { setOnline } from '../support/renderScreen';
 import { getSentBodies, renderAsOwner } from './renderAsOwner';
 

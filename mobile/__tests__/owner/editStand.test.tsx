@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressByRole } from '../account/interactions';
+import { enterText, pressByRole } from '../support/interactions';
 import { buildGoodsItem, buildOwnedStand, buildPage, buildStand } from '../support/builders';
-import { pressButton, setUpFixedClock } from '../support/fixedClock';
+import { setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { setOnline } from '../support/renderScreen';
 import { getSentBodies, renderAsOwner } from './renderAsOwner';
 

@@ -1,7 +1,7 @@
 import { MAX_GOODS_ITEMS, MAX_GOODS_NAME_LENGTH, MAX_NOTE_LENGTH } from '@wayside/core';
-import { pickChangedFields } from '../../src/utils/changedFields';
-import { composeRestockUpdate, describeOwnedItem } from '../../src/utils/ownerText';
-import { formatSeasonDate, parseMonthDay } from '../../src/utils/seasonEditing';
+import { pickChangedFields } from '../../src/utils/owner/changedFields';
+import { composeRestockUpdate, describeOwnedItem } from '../../src/utils/owner/ownerText';
+import { formatSeasonDate, parseMonthDay } from '../../src/utils/owner/seasonEditing';
 import { buildGoodsItem } from '../support/builders';
 
 describe('pickChangedFields', () => {

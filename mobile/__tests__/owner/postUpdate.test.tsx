@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { enterText } from '../account/interactions';
+import { enterText } from '../support/interactions';
 import { buildOwnedStand } from '../support/builders';
-import { pressButton, setUpFixedClock } from '../support/fixedClock';
+import { setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { getSentBodies, renderAsOwner } from './renderAsOwner';
 
 const UPDATES_ROUTE = 'POST /stands/:id/updates';

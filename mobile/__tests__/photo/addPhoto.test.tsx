@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { MAX_CAPTION_LENGTH, MAX_PHOTO_BYTES } from '@wayside/core';
-import { enterText } from '../account/interactions';
+import { enterText } from '../support/interactions';
 import { buildUser } from '../support/builders';
 import { PICKED_IMAGE } from '../support/fakeAdapters';
-import { pressButton, setUpFixedClock } from '../support/fixedClock';
+import { setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
 
 const stand = { id: randomUUID(), name: 'Birch Hollow Farm' };

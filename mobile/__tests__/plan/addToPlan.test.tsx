@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage, buildStandDetail, buildUser } from '../support/builders';
 import { dropConnection, withholdResponse } from '../support/fakeApi';
-import { advanceClock, pressButton, setUpFixedClock, TODAY } from '../support/fixedClock';
+import { advanceClock, setUpFixedClock, TODAY } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import { renderScreen, setOnline } from '../support/renderScreen';
 import { completeSignIn } from '../following/followingSupport';
 import {

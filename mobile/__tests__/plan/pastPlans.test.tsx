@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { selectPastPlans } from '../../src/utils/planDates';
+import { selectPastPlans } from '../../src/utils/plan/planDates';
 import { buildPage, buildUser } from '../support/builders';
 import { createFakeApi } from '../support/fakeApi';
 import { renderScreen } from '../support/renderScreen';

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../support/fakeApi';
 import { setOnline } from '../support/renderScreen';
-import { advanceClock, pressButton, setUpFixedClock } from '../support/fixedClock';
+import { advanceClock, setUpFixedClock } from '../support/fixedClock';
+import { pressButton } from '../support/interactions';
 import {
   buildDetourStops,
   buildStop,

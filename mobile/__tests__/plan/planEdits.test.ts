@@ -4,8 +4,8 @@ import {
   optimizeStops,
   shiftStop,
   sortStops,
-} from '../../src/utils/planEdits';
-import { getStopName } from '../../src/utils/planText';
+} from '../../src/utils/plan/planEdits';
+import { getStopName } from '../../src/utils/plan/planText';
 import { buildStandDetail } from '../support/builders';
 import { buildDetourStops, buildFullPlanStops, buildStop, buildUnlistedStop } from './planSupport';
 

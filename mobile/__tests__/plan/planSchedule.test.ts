@@ -1,5 +1,5 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { countCashOnlyStops, scheduleStops } from '../../src/utils/planSchedule';
+import { countCashOnlyStops, scheduleStops } from '../../src/utils/plan/planSchedule';
 import { DEFAULT_POSITION } from '../support/fakeAdapters';
 import { NOW } from '../support/fixedClock';
 import { buildStop, buildUnlistedStop } from './planSupport';

@@ -3,7 +3,8 @@ import { isInBounds } from '@wayside/core';
 import { DEFAULT_POSITION } from '../support/fakeAdapters';
 import { buildErrorResponse } from '../support/fakeApi';
 import { renderScreen, setOnline } from '../support/renderScreen';
-import { advanceClock, pressButton, pressControl, setUpFixedClock } from '../support/fixedClock';
+import { advanceClock, setUpFixedClock } from '../support/fixedClock';
+import { pressButton, pressControl } from '../support/interactions';
 import {
   buildDailyHours,
   buildDetourStops,

@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns/addHours';
-import { describeArrival, describeClosure, formatRouteTotals } from '../../src/utils/planText';
+import { describeArrival, describeClosure, formatRouteTotals } from '../../src/utils/plan/planText';
 import { buildStand } from '../support/builders';
 import { NOW } from '../support/fixedClock';
 import { buildDailyHours } from './planSupport';

@@ -1,5 +1,5 @@
 import { describePayment } from '../../src/utils/paymentText';
-import { describeIntervals, describeSeason } from '../../src/utils/scheduleText';
+import { describeIntervals, describeSeason } from '../../src/utils/standDetail/scheduleText';
 
 test('describes a missing weekday as closed', () => {
   expect(describeIntervals(undefined)).toBe('Closed');

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 /** Saturday, 10 AM local time. */
 export const NOW = new Date(2027, 5, 5, 10, 0);
@@ -16,16 +16,4 @@ export function setUpFixedClock() {
 
 export function advanceClock(milliseconds = 0) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
-}
-
-/** Presses the button and runs the work that it starts. */
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceClock();
-}
-
-/** Like `pressButton`, for a control of any role. */
-export async function pressControl(testID) {
-  fireEvent.press(await screen.findByTestId(testID));
-  await advanceClock();
 }

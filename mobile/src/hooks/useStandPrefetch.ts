@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
 import { PREFETCH_STALE_TIME_MS, prefetchStands } from '../offline/standPrefetch';
-import { getListedStands } from '../utils/planSchedule';
+import { getListedStands } from '../utils/plan/planSchedule';
 import { useViewerId } from './useSession';
-import { useTodayPlan } from './useTodayPlan';
+import { useTodayPlan } from './plan/useTodayPlan';
 import { useCollection } from './useViewerQuery';
 
 /** Keeps the details of planned and favorite stands cached, so that they open offline. */

@@ -1,4 +1,4 @@
-import type { Coordinates, GeocodeResult, Page } from '@wayside/core';
+import type { Coordinates, GeocodeResult, Page, ReverseGeocodeResult } from '@wayside/core';
 import type { ApiClient } from './apiClient';
 
 const MAX_RESULT_COUNT = 5;
@@ -16,4 +16,12 @@ export async function fetchGeocodeResults(
     signal,
   });
   return page.items;
+}
+
+export function fetchAddress(
+  apiClient: ApiClient,
+  { lat, lng }: Coordinates,
+  signal?: AbortSignal,
+): Promise<ReverseGeocodeResult> {
+  return apiClient.sendRequest({ path: '/reverse', query: { lat, lng }, signal });
 }

@@ -5,7 +5,7 @@ import {
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
-import { useUnreadBadge } from '../hooks/useFeed';
+import { useUnreadBadge } from '../hooks/following/useFeed';
 import { useStandPrefetch } from '../hooks/useStandPrefetch';
 import { ExploreScreen } from '../screens/ExploreScreen';
 import { FollowingScreen } from '../screens/FollowingScreen';

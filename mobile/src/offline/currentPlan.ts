@@ -1,6 +1,6 @@
 import type { PlanStop } from '@wayside/core';
 import type { AppServices } from '../context/appServices';
-import { findPlanStops } from '../utils/planDates';
+import { findPlanStops } from '../utils/plan/planDates';
 import { OVERLAYS } from './overlays';
 import { readViewerData } from './viewerCache';
 import { getCollectionQuery } from './viewerQueries';

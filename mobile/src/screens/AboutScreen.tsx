@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { version } from '../../package.json';
 import { POLICY_PAGES } from '../components/account/policyPages';
-import { RowGroup } from '../components/account/RowGroup';
+import { RowGroup } from '../components/common/RowGroup';
 import { BrandHeader } from '../components/account/BrandHeader';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';

@@ -7,7 +7,7 @@ import { Field } from '../components/common/Field';
 import { FormScreen } from '../components/common/FormScreen';
 import { Notice } from '../components/common/Notice';
 import { CategoryChips } from '../components/stand/CategoryChips';
-import { ButtonRow } from '../components/standDetail/ButtonRow';
+import { ButtonRow } from '../components/common/ButtonRow';
 import { useAdapters } from '../context/ServicesContext';
 import { useSingleFlight } from '../hooks/useSingleFlight';
 import { useSubmissionToast } from '../hooks/useSubmissionToast';
@@ -37,18 +37,23 @@ export function CheckInScreen({ navigation, route }: RootScreenProps<'CheckIn'>)
       exit="none"
       headerAction={<Button variant="text" label="Skip" onPress={() => navigation.goBack()} />}
       footer={
-        <ButtonRow>
-          <Button
-            variant="outlined"
-            label="It was closed"
-            onPress={submitClosed}
-            testID="check-in-closed-button"
-          />
-          <Button label="It was open" onPress={submitOpen} testID="check-in-open-button" />
-        </ButtonRow>
+        <>
+          <AppText variant="heading" isCentered>
+            Was it open?
+          </AppText>
+          <ButtonRow>
+            <Button
+              variant="outlined"
+              label="It was closed"
+              onPress={submitClosed}
+              testID="check-in-closed-button"
+            />
+            <Button label="It was open" onPress={submitOpen} testID="check-in-open-button" />
+          </ButtonRow>
+        </>
       }
     >
-      <AppText variant="heading">{`Was ${name} open?`}</AppText>
+      <AppText variant="heading">{name}</AppText>
       <Field label="What did you see for sale? (optional)">
         <ChipGroup>
           <CategoryChips

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { RowGroup } from '../components/account/RowGroup';
+import { RowGroup } from '../components/common/RowGroup';
 import { Button } from '../components/common/Button';
 import { FormScreen } from '../components/common/FormScreen';
 import { ListRow } from '../components/common/ListRow';
 import { Notice } from '../components/common/Notice';
 import { useAdapters } from '../context/ServicesContext';
-import { useDeleteAccount } from '../hooks/useDeleteAccount';
+import { useDeleteAccount } from '../hooks/account/useDeleteAccount';
 import { useIsSessionExpired, useSession } from '../hooks/useSession';
 import { useShowToast } from '../hooks/useToast';
 import type { RootScreenProps } from '../navigation/routeParams';

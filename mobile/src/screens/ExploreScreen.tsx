@@ -7,12 +7,12 @@ import { ExploreList } from '../components/explore/ExploreList';
 import { ExploreMap } from '../components/explore/ExploreMap';
 import { MAP_CONTROLS_HEIGHT } from '../components/explore/MapControls';
 import { MapStatus } from '../components/explore/MapStatus';
-import { useAreaResults } from '../hooks/useAreaResults';
+import { useAreaResults } from '../hooks/explore/useAreaResults';
 import { useUserCoordinates } from '../hooks/useDevice';
-import { useExploreCamera } from '../hooks/useExploreCamera';
-import { useMatchVisibility } from '../hooks/usePinVisibility';
-import { usePositionRefresh } from '../hooks/usePositionRefresh';
-import { useWiderSearch } from '../hooks/useWiderSearch';
+import { useExploreCamera } from '../hooks/explore/useExploreCamera';
+import { useMatchVisibility } from '../hooks/explore/usePinVisibility';
+import { usePositionRefresh } from '../hooks/explore/usePositionRefresh';
+import { useWiderSearch } from '../hooks/explore/useWiderSearch';
 import { SPACING } from '../styles/theme';
 import { EMPTY_FILTER } from '../utils/areaSearch';
 

@@ -5,11 +5,11 @@ import { FormScreen } from '../components/common/FormScreen';
 import { Notice } from '../components/common/Notice';
 import { DecisionSubmitButton } from '../components/moderation/DecisionSubmitButton';
 import { NearbyStandPicker } from '../components/stand/NearbyStandPicker';
-import { useSendDecision } from '../hooks/useSendDecision';
+import { useSendDecision } from '../hooks/moderation/useSendDecision';
 import { useSingleFlight } from '../hooks/useSingleFlight';
 import type { RootScreenProps } from '../navigation/routeParams';
 import type { StandReference } from '../offline/writes';
-import { buildMergeAction } from '../utils/standModeration';
+import { buildMergeAction } from '../utils/moderation/standModeration';
 
 export function MergeStandScreen({ navigation, route }: RootScreenProps<'MergeStand'>): ReactNode {
   const { stand } = route.params;

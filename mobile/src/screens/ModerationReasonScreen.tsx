@@ -10,7 +10,7 @@ import { RadioRow } from '../components/common/RadioRow';
 import { TextField } from '../components/common/TextField';
 import { DecisionSubmitButton } from '../components/moderation/DecisionSubmitButton';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
-import { useSendDecision } from '../hooks/useSendDecision';
+import { useSendDecision } from '../hooks/moderation/useSendDecision';
 import { useSingleFlight } from '../hooks/useSingleFlight';
 import type { RootScreenProps } from '../navigation/routeParams';
 

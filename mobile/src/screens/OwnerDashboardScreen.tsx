@@ -4,7 +4,7 @@ import { QueryFallback } from '../components/common/QueryFallback';
 import { Screen } from '../components/common/Screen';
 import { OwnedStandList } from '../components/owner/OwnedStandList';
 import { RestockPrompt } from '../components/owner/RestockPrompt';
-import { useRestockOffer } from '../hooks/useRestockOffer';
+import { useRestockOffer } from '../hooks/owner/useRestockOffer';
 import { useCollection } from '../hooks/useViewerQuery';
 import type { RootScreenProps } from '../navigation/routeParams';
 

@@ -4,9 +4,9 @@ import { Notice } from '../components/common/Notice';
 import { QueryList } from '../components/common/QueryList';
 import { Screen } from '../components/common/Screen';
 import { PastPlanCard } from '../components/plan/PastPlanCard';
-import { useToday } from '../hooks/useTodayPlan';
+import { useToday } from '../hooks/plan/useTodayPlan';
 import { useCollection } from '../hooks/useViewerQuery';
-import { selectPastPlans } from '../utils/planDates';
+import { selectPastPlans } from '../utils/plan/planDates';
 
 const RETENTION_TEXT = `Each day’s plan moves here at midnight and is kept for ${PLAN_RETENTION_DAYS} days.`;
 

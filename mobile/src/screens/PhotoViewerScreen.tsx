@@ -6,10 +6,10 @@ import { Screen } from '../components/common/Screen';
 import { ScreenFrame } from '../components/common/ScreenFrame';
 import { PhotoViewer } from '../components/standDetail/PhotoViewer';
 import { ColorSchemeContext } from '../context/ColorSchemeContext';
-import { useDisplayedStand } from '../hooks/useDisplayedStand';
+import { useDisplayedStand } from '../hooks/standDetail/useDisplayedStand';
 import { useUnsentUploads } from '../hooks/useUnsentContent';
 import type { RootScreenProps } from '../navigation/routeParams';
-import { getViewerPhotos } from '../utils/standPhotos';
+import { getViewerPhotos } from '../utils/standDetail/standPhotos';
 
 /** Dark in both themes. It closes when its photo is deleted, blocked or withdrawn. */
 export function PhotoViewerScreen({

@@ -9,8 +9,8 @@ import { TodayPlan } from '../components/plan/TodayPlan';
 import { useExternalLinks } from '../hooks/useExternalLinks';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import { useSession } from '../hooks/useSession';
-import { useTodayPlan } from '../hooks/useTodayPlan';
-import { getRemainingStands } from '../utils/planSchedule';
+import { useTodayPlan } from '../hooks/plan/useTodayPlan';
+import { getRemainingStands } from '../utils/plan/planSchedule';
 
 const TITLE = "Today's plan";
 

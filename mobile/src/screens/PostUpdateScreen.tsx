@@ -8,7 +8,7 @@ import { FormScreen } from '../components/common/FormScreen';
 import { TextField } from '../components/common/TextField';
 import { PhotoAttachmentField } from '../components/photo/PhotoAttachmentField';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
-import { usePostUpdate } from '../hooks/usePostUpdate';
+import { usePostUpdate } from '../hooks/owner/usePostUpdate';
 import { useSingleFlight } from '../hooks/useSingleFlight';
 import type { RootScreenProps } from '../navigation/routeParams';
 import type { PickedPhoto } from '../utils/pickedPhoto';

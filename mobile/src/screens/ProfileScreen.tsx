@@ -5,7 +5,7 @@ import { ActivityRows } from '../components/account/ActivityRows';
 import { GuestCard } from '../components/account/GuestCard';
 import { IdentityCard } from '../components/account/IdentityCard';
 import { RoleRows } from '../components/account/RoleRows';
-import { RowGroup } from '../components/account/RowGroup';
+import { RowGroup } from '../components/common/RowGroup';
 import { SettingsRows } from '../components/account/SettingsRows';
 import { Button } from '../components/common/Button';
 import { ListRow } from '../components/common/ListRow';
@@ -13,7 +13,7 @@ import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { useServices } from '../context/ServicesContext';
 import { useCurrentUser } from '../hooks/useCurrentUser';
-import { useSignOut } from '../hooks/useSignOut';
+import { useSignOut } from '../hooks/account/useSignOut';
 import { refreshUser } from '../offline/cacheSync';
 import { layout } from '../styles/layout';
 

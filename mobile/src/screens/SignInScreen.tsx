@@ -4,7 +4,7 @@ import { CodeForm } from '../components/account/CodeForm';
 import { DisplayNameForm } from '../components/account/DisplayNameForm';
 import { EmailForm } from '../components/account/EmailForm';
 import { BrandHeader } from '../components/account/BrandHeader';
-import { useActionAfterSignIn } from '../hooks/useActionAfterSignIn';
+import { useActionAfterSignIn } from '../hooks/account/useActionAfterSignIn';
 import { useSession } from '../hooks/useSession';
 import type { RootScreenProps } from '../navigation/routeParams';
 

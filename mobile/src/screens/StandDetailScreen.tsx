@@ -11,7 +11,7 @@ import { StandScrollView } from '../components/standDetail/StandScrollView';
 import { DetailSections, SummarySections } from '../components/standDetail/StandSections';
 import { StandTitle } from '../components/standDetail/StandTitle';
 import { VisitorActions } from '../components/standDetail/VisitorActions';
-import { useDisplayedStand } from '../hooks/useDisplayedStand';
+import { useDisplayedStand } from '../hooks/standDetail/useDisplayedStand';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import type { RootScreenProps } from '../navigation/routeParams';
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface Toast {
   message: string;
-  actions?: { label: string; onPress: () => void }[];
+  actions?: { label: string; onPress: () => unknown }[];
 }
 
 /** State that passes from one screen to the next. */

@@ -1,6 +1,8 @@
+const COUNT_FORMAT = new Intl.NumberFormat();
+
 /** `formatCount(2, 'stop')` is "2 stops". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins words as "a, b and c". Hermes has no `Intl.ListFormat`. */

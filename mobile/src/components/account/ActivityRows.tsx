@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWriteQueue } from '../../hooks/useWriteQueue';
 import { ListRow } from '../common/ListRow';
-import { RowGroup } from './RowGroup';
+import { RowGroup } from '../common/RowGroup';
 
 export function ActivityRows(): ReactNode {
   const navigation = useNavigation();

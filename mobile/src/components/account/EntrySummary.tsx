@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/theme';
-import type { SubmissionStage } from '../../utils/submissionText';
+import type { SubmissionStage } from '../../utils/account/submissionText';
 import { AppText } from '../common/AppText';
 import { Tag } from '../common/Tag';
 import { STAGE_TAGS } from './stageTags';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useCollection } from '../../hooks/useViewerQuery';
 import { ListRow } from '../common/ListRow';
-import { RowGroup } from './RowGroup';
+import { RowGroup } from '../common/RowGroup';
 
 /** The links for owners and moderators. It renders nothing for other users. */
 export function RoleRows({ user }: { user: User }): ReactNode {

@@ -9,7 +9,7 @@ import { Chip, ChipGroup } from '../common/Chip';
 import type { IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { SwitchRow } from '../common/SwitchRow';
-import { RowGroup } from './RowGroup';
+import { RowGroup } from '../common/RowGroup';
 
 /** The width of a `ListRow`'s icon and the gap after it. */
 const LABEL_INDENT = 34;

@@ -13,7 +13,7 @@ import {
   getSubmissionId,
   getSubmissionStage,
   SUBMISSION_TYPE_LABELS,
-} from '../../utils/submissionText';
+} from '../../utils/account/submissionText';
 import { formatAge } from '../../utils/timeText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

@@ -5,7 +5,7 @@ import type { QueueEntry } from '../../offline/writes';
 import { layout } from '../../styles/layout';
 import { createStylesHook } from '../../styles/themedStyles';
 import { describeErrorCode } from '../../utils/errorText';
-import { explainSubmissionStage } from '../../utils/submissionText';
+import { explainSubmissionStage } from '../../utils/account/submissionText';
 import { formatAge } from '../../utils/timeText';
 import { getTypedFields } from '../../utils/typedText';
 import { describeWrite } from '../../utils/writeText';

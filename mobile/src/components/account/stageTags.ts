@@ -1,4 +1,4 @@
-import type { SubmissionStage } from '../../utils/submissionText';
+import type { SubmissionStage } from '../../utils/account/submissionText';
 import type { TagProps } from '../common/Tag';
 
 export const STAGE_TAGS: Record<SubmissionStage, TagProps> = {

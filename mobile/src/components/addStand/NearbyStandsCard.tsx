@@ -7,7 +7,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { DividedList } from '../common/DividedList';
 import { ListRow } from '../common/ListRow';
-import { CATEGORY_ICONS } from '../stand/categoryIcons';
+import { getStandIcon } from '../stand/categoryIcons';
 
 const MAX_ROW_COUNT = 3;
 
@@ -29,7 +29,7 @@ export function NearbyStandsCard({ pinCoordinates, stands }: NearbyStandsCardPro
           return (
             <ListRow
               key={stand.id}
-              icon={CATEGORY_ICONS[stand.categories[0] ?? 'other']}
+              icon={getStandIcon(stand)}
               label={stand.name}
               description={`${formatDistance(meters, distanceUnit)} from the pin`}
               onPress={() => navigation.navigate('StandDetail', { standId: stand.id })}

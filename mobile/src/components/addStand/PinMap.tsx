@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAdapters } from '../../context/ServicesContext';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
-import type { StandPin } from '../../hooks/useStandPin';
+import type { StandPin } from '../../hooks/addStand/useStandPin';
 import { useShowToast } from '../../hooks/useToast';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/theme';
@@ -12,7 +12,7 @@ import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
 import { MapPin } from '../map/MapPin';
-import { CATEGORY_ICONS } from '../stand/categoryIcons';
+import { getStandIcon } from '../stand/categoryIcons';
 
 interface PinMapProps {
   pin: StandPin;
@@ -31,14 +31,7 @@ export function PinMap({ pin, nearbyStands }: PinMapProps): ReactNode {
     if (status !== 'granted') {
       showToast({
         message: 'Turn on location for Wayside, or place the pin yourself.',
-        actions: [
-          {
-            label: 'Settings',
-            onPress: () => {
-              void openAppSettings();
-            },
-          },
-        ],
+        actions: [{ label: 'Settings', onPress: openAppSettings }],
       });
     }
   }
@@ -62,7 +55,7 @@ export function PinMap({ pin, nearbyStands }: PinMapProps): ReactNode {
               appearanceKey={colorScheme}
               accessibilityLabel={`${stand.name}, already listed`}
             >
-              <MapPin icon={CATEGORY_ICONS[stand.categories[0] ?? 'other']} />
+              <MapPin icon={getStandIcon(stand)} />
             </MapMarker>
           ))}
           <MapMarker

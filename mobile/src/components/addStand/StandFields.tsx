@@ -2,7 +2,7 @@ import { MAX_NOTE_LENGTH } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { View, type ViewProps } from 'react-native';
-import type { AddStandValues } from '../../hooks/useAddStandForm';
+import type { AddStandValues } from '../../hooks/addStand/useAddStandForm';
 import { ChipGroup } from '../common/Chip';
 import { Field } from '../common/Field';
 import { TextField } from '../common/TextField';

@@ -1,7 +1,7 @@
 import type { StandFilter } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { AreaResults } from '../../hooks/useAreaResults';
+import type { AreaResults } from '../../hooks/explore/useAreaResults';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/theme';
 import { formatCount } from '../../utils/countText';

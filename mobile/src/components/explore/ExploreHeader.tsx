@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type SearchFieldOptions, useSearchField } from '../../hooks/useSearchField';
+import { type SearchFieldOptions, useSearchField } from '../../hooks/explore/useSearchField';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/theme';
 import { createStylesHook } from '../../styles/themedStyles';

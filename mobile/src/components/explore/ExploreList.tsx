@@ -1,7 +1,7 @@
 import type { Bounds } from '@wayside/core';
 import type { ReactElement, ReactNode } from 'react';
 import { type ListRenderItemInfo, View } from 'react-native';
-import type { AreaResults, AreaStand } from '../../hooks/useAreaResults';
+import type { AreaResults, AreaStand } from '../../hooks/explore/useAreaResults';
 import { useBackButton } from '../../hooks/useBackButton';
 import { CONTROL_HEIGHT, SPACING } from '../../styles/theme';
 import { createStylesHook } from '../../styles/themedStyles';

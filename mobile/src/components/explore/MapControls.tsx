@@ -5,7 +5,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import type { ExploreCamera } from '../../hooks/useExploreCamera';
+import type { ExploreCamera } from '../../hooks/explore/useExploreCamera';
 import { CONTROL_HEIGHT } from '../../styles/theme';
 import { AddStandButton } from './AddStandButton';
 import { RecenterButton } from './RecenterButton';

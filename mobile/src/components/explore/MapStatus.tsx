@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import type { AreaResults } from '../../hooks/useAreaResults';
+import type { AreaResults } from '../../hooks/explore/useAreaResults';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../styles/theme';
 import { createStylesHook, useTheme } from '../../styles/themedStyles';

@@ -46,14 +46,7 @@ export function RecenterButton({
     }
     showToast({
       message: FAILURE_TEXTS[position.status],
-      actions: [
-        {
-          label: 'Settings',
-          onPress: () => {
-            void openAppSettings();
-          },
-        },
-      ],
+      actions: [{ label: 'Settings', onPress: openAppSettings }],
     });
   }
 

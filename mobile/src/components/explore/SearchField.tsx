@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
-import type { SearchFieldState } from '../../hooks/useSearchField';
+import type { SearchFieldState } from '../../hooks/explore/useSearchField';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../../styles/theme';
 import { createStylesHook, useTheme } from '../../styles/themedStyles';
 import { Icon } from '../common/Icon';

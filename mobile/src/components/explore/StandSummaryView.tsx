@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { AreaStand } from '../../hooks/useAreaResults';
+import type { AreaStand } from '../../hooks/explore/useAreaResults';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/theme';

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import type { AreaStand } from '../../hooks/useAreaResults';
+import type { AreaStand } from '../../hooks/explore/useAreaResults';
 import { useBackButton } from '../../hooks/useBackButton';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/theme';

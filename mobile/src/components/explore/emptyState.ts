@@ -1,5 +1,5 @@
 import type { StandFilter } from '@wayside/core';
-import type { AreaResults } from '../../hooks/useAreaResults';
+import type { AreaResults } from '../../hooks/explore/useAreaResults';
 import { EMPTY_FILTER } from '../../utils/areaSearch';
 import type { PlaceholderProps } from '../common/Placeholder';
 

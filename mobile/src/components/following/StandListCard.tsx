@@ -3,7 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { StandSummary } from '@wayside/core';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSetMembership } from '../../hooks/useStandMembership';
+import { useSetMembership } from '../../hooks/following/useStandMembership';
 import { useShowToast } from '../../hooks/useToast';
 import type { StandListName } from '../../offline/writes';
 import { layout } from '../../styles/layout';

@@ -2,7 +2,7 @@ import { type Bounds, createBoundsAround, type StandCluster } from '@wayside/cor
 import { memo, type ReactNode } from 'react';
 import { sumStandCounts } from '../../utils/areaSearch';
 import { createEnclosingBounds, getBoundsCorners, isAtClosestZoom } from '../../utils/mapBounds';
-import { groupMarkers, type MarkerGroup, type Viewport } from '../../utils/markerGroups';
+import { groupMarkers, type MarkerGroup, type Viewport } from '../../utils/explore/markerGroups';
 import { ClusterMarker } from './ClusterMarker';
 
 const CLUSTER_SPACING_POINTS = 54;

@@ -1,9 +1,9 @@
-import type { Category, Coordinates } from '@wayside/core';
+import type { Coordinates } from '@wayside/core';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../context/ServicesContext';
 import { useTheme } from '../../styles/themedStyles';
-import { CATEGORY_ICONS } from '../stand/categoryIcons';
+import type { IconName } from '../common/Icon';
 import { PendingTag } from '../stand/StandFacts';
 import { MapPin } from './MapPin';
 
@@ -11,21 +11,21 @@ import { MapPin } from './MapPin';
 interface StandMarkerProps extends Coordinates {
   standId: string;
   name: string;
-  category: Category;
+  icon: IconName;
   isPending: boolean;
   isSelected: boolean;
   onSelect: (standIds: string[]) => void;
 }
 
 export const StandMarker = memo((props: StandMarkerProps): ReactNode => {
-  const { standId, name, lat, lng, category, isPending, isSelected, onSelect } = props;
+  const { standId, name, lat, lng, icon, isPending, isSelected, onSelect } = props;
   const { MapMarker } = useAdapters();
   const { colorScheme } = useTheme();
   return (
     <MapMarker
       coordinates={{ lat, lng }}
       anchor="bottom"
-      appearanceKey={[category, isPending, isSelected, colorScheme].join()}
+      appearanceKey={[icon, isPending, isSelected, colorScheme].join()}
       accessibilityLabel={isPending ? `${name}, pending` : name}
       zIndex={isSelected ? 2 : 1}
       onPress={() => onSelect([standId])}
@@ -33,7 +33,7 @@ export const StandMarker = memo((props: StandMarkerProps): ReactNode => {
     >
       <View style={styles.marker}>
         {isPending && <PendingTag />}
-        <MapPin icon={CATEGORY_ICONS[category]} isSelected={isSelected} />
+        <MapPin icon={icon} isSelected={isSelected} />
       </View>
     </MapMarker>
   );

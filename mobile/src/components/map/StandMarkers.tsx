@@ -1,8 +1,9 @@
 import { type Bounds, calculateDistanceMeters } from '@wayside/core';
 import { memo, type ReactNode, useMemo } from 'react';
-import type { AreaStand } from '../../hooks/useAreaResults';
+import type { AreaStand } from '../../hooks/explore/useAreaResults';
 import { createEnclosingBounds } from '../../utils/mapBounds';
-import { groupMarkers, type MarkerGroup, type Viewport } from '../../utils/markerGroups';
+import { groupMarkers, type MarkerGroup, type Viewport } from '../../utils/explore/markerGroups';
+import { getStandIcon } from '../stand/categoryIcons';
 import { ClusterMarker } from './ClusterMarker';
 import { StandMarker } from './StandMarker';
 
@@ -51,7 +52,7 @@ const GroupMarker = memo(
         name={anchor.name}
         lat={anchor.lat}
         lng={anchor.lng}
-        category={anchor.categories[0] ?? 'other'}
+        icon={getStandIcon(anchor)}
         isPending={anchor.isPending ?? false}
         isSelected={isSelected}
         onSelect={onSelect}

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_SIZE } from '../../styles/theme';
-import { getMemberName } from '../../utils/moderationText';
+import { getMemberName } from '../../utils/moderation/moderationText';
 import { Icon } from '../common/Icon';
 import { IconText } from '../common/IconText';
 import { Tag } from '../common/Tag';

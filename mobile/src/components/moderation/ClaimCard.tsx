@@ -1,8 +1,8 @@
 import type { QueuedClaim } from '@wayside/core';
 import { memo, type ReactNode } from 'react';
 import { joinWords } from '../../utils/countText';
-import { getMemberName } from '../../utils/moderationText';
-import { buildClaimVerdicts } from '../../utils/queueVerdicts';
+import { getMemberName } from '../../utils/moderation/moderationText';
+import { buildClaimVerdicts } from '../../utils/moderation/queueVerdicts';
 import { IconText } from '../common/IconText';
 import { Notice } from '../common/Notice';
 import { AuthorRow } from './AuthorRow';

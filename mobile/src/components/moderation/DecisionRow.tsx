@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useSendDecision } from '../../hooks/useSendDecision';
+import { useSendDecision } from '../../hooks/moderation/useSendDecision';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import type { ModerationAction } from '../../lib/moderation';
 import { ConsequenceRow } from './ConsequenceRow';

@@ -1,6 +1,6 @@
 import type { ContentType, HeldItem } from '@wayside/core';
 import { memo, type ReactNode } from 'react';
-import { buildHeldItemVerdicts } from '../../utils/queueVerdicts';
+import { buildHeldItemVerdicts } from '../../utils/moderation/queueVerdicts';
 import { Notice } from '../common/Notice';
 import type { TagProps } from '../common/Tag';
 import { DecisionRow } from './DecisionRow';
@@ -30,6 +30,12 @@ export const HeldItemCard = memo(({ item }: { item: HeldItem }): ReactNode => {
     >
       <SubjectContent subject={item}>
         {item.checkReason !== null && <Notice text={item.checkReason} />}
+        {item.duplicateOf?.isHiddenAsPrivate && (
+          <Notice
+            tone="warning"
+            text="The stand next to it was hidden as someone’s private home."
+          />
+        )}
       </SubjectContent>
     </QueueCard>
   );

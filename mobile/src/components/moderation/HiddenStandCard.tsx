@@ -1,6 +1,10 @@
 import type { HiddenStand } from '@wayside/core';
 import { memo, type ReactNode } from 'react';
-import { buildHideAction, buildRestoreAction, canHideStand } from '../../utils/standModeration';
+import {
+  buildHideAction,
+  buildRestoreAction,
+  canHideStand,
+} from '../../utils/moderation/standModeration';
 import { Notice } from '../common/Notice';
 import { DecisionRow } from './DecisionRow';
 import { QueueCard } from './QueueCard';

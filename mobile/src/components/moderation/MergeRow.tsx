@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ModerationStand } from '@wayside/core';
 import type { ReactNode } from 'react';
-import { buildMergeAction } from '../../utils/standModeration';
+import { buildMergeAction } from '../../utils/moderation/standModeration';
 import { ConsequenceRow } from './ConsequenceRow';
 import { DecisionRow } from './DecisionRow';
 

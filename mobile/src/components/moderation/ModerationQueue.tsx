@@ -1,5 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { useModerationCounts, useModerationQueue } from '../../hooks/useModerationQueries';
+import {
+  useModerationCounts,
+  useModerationQueue,
+} from '../../hooks/moderation/useModerationQueries';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { QueueItems, QueueName } from '../../lib/moderation';
 import { getPagedItems } from '../../offline/pagedData';

@@ -1,8 +1,8 @@
 import type { ModerationStand, ModerationUser } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { layout } from '../../styles/layout';
-import { getMemberName } from '../../utils/moderationText';
-import { buildRevokeAction } from '../../utils/userModeration';
+import { getMemberName } from '../../utils/moderation/moderationText';
+import { buildRevokeAction } from '../../utils/moderation/userModeration';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { DecisionRow } from './DecisionRow';

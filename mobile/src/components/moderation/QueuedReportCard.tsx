@@ -1,8 +1,12 @@
 import type { QueuedReport } from '@wayside/core';
 import { memo, type ReactNode } from 'react';
-import { buildReportVerdicts } from '../../utils/queueVerdicts';
+import { buildReportVerdicts } from '../../utils/moderation/queueVerdicts';
 import { REPORT_REASON_TEXT } from '../../utils/reportText';
-import { buildHideAction, canHideStand, canMergeStand } from '../../utils/standModeration';
+import {
+  buildHideAction,
+  canHideStand,
+  canMergeStand,
+} from '../../utils/moderation/standModeration';
 import { IconText } from '../common/IconText';
 import { Notice } from '../common/Notice';
 import type { TagProps } from '../common/Tag';
@@ -13,7 +17,7 @@ import { StandStatusTag } from './StandStatusTag';
 import { SubjectContent } from './SubjectContent';
 
 function getReportTag({ reason, targetType }: QueuedReport): TagProps {
-  const label = `${REPORT_REASON_TEXT[reason].label} ${targetType}`;
+  const label = `Report: ${REPORT_REASON_TEXT[reason].label.toLowerCase()} ${targetType}`;
   const isUrgent = reason === 'private' || reason === 'unsafe';
   return isUrgent
     ? { label, icon: 'alert-outline', color: 'danger' }

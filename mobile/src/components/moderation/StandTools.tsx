@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { useModerationStand } from '../../hooks/useModerationQueries';
+import { useModerationStand } from '../../hooks/moderation/useModerationQueries';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { layout } from '../../styles/layout';
 import {
@@ -9,7 +9,7 @@ import {
   buildRestoreAction,
   canHideStand,
   canMergeStand,
-} from '../../utils/standModeration';
+} from '../../utils/moderation/standModeration';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconText } from '../common/IconText';

@@ -1,7 +1,7 @@
 import type { SuspendedUser } from '@wayside/core';
 import { memo, type ReactNode } from 'react';
-import { getMemberName } from '../../utils/moderationText';
-import { buildReinstateAction } from '../../utils/userModeration';
+import { getMemberName } from '../../utils/moderation/moderationText';
+import { buildReinstateAction } from '../../utils/moderation/userModeration';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 import { DecisionRow } from './DecisionRow';

@@ -1,7 +1,7 @@
 import type { ModerationUser } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { useViewerId } from '../../hooks/useSession';
-import { buildReinstateAction, buildSuspendAction } from '../../utils/userModeration';
+import { buildReinstateAction, buildSuspendAction } from '../../utils/moderation/userModeration';
 import { AppText } from '../common/AppText';
 import { DecisionRow } from './DecisionRow';
 

@@ -3,7 +3,7 @@ import { MAX_GOODS_ITEMS, type OwnedStand } from '@wayside/core';
 import { type ReactNode, useState } from 'react';
 import { useNow } from '../../hooks/useDevice';
 import { describeErrorCode } from '../../utils/errorText';
-import { describeOwnedItem } from '../../utils/ownerText';
+import { describeOwnedItem } from '../../utils/owner/ownerText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import { type GoodsItem, MAX_GOODS_NOTE_LENGTH, type OwnedStand } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
-import { useGoodsItemForm } from '../../hooks/useGoodsItemForm';
+import { useGoodsItemForm } from '../../hooks/owner/useGoodsItemForm';
 import { Button } from '../common/Button';
 import { FormScreen } from '../common/FormScreen';
 import { SwitchRow } from '../common/SwitchRow';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../styles/theme';
-import { countDaysInMonth, formatSeasonDate, parseMonthDay } from '../../utils/seasonEditing';
+import { countDaysInMonth, formatSeasonDate, parseMonthDay } from '../../utils/owner/seasonEditing';
 import { formatMonth } from '../../utils/timeText';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -2,7 +2,7 @@ import type { OwnedStand } from '@wayside/core';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useWaitingItemIds } from '../../hooks/useWaitingItemIds';
+import { useWaitingItemIds } from '../../hooks/owner/useWaitingItemIds';
 import { CONTROL_HEIGHT, SPACING } from '../../styles/theme';
 import { toggleValue } from '../../utils/toggleValue';
 import { OwnedStandFooter } from './OwnedStandFooter';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { usePostUpdate } from '../../hooks/usePostUpdate';
-import type { RestockOffer } from '../../hooks/useRestockOffer';
+import { usePostUpdate } from '../../hooks/owner/usePostUpdate';
+import type { RestockOffer } from '../../hooks/owner/useRestockOffer';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { layout } from '../../styles/layout';
 import { AppText } from '../common/AppText';

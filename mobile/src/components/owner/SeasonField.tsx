@@ -1,7 +1,7 @@
 import type { Season } from '@wayside/core';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { DEFAULT_SEASON } from '../../utils/seasonEditing';
+import { DEFAULT_SEASON } from '../../utils/owner/seasonEditing';
 import { Chip, ChipGroup } from '../common/Chip';
 import { Field } from '../common/Field';
 import { SeasonDates } from './SeasonDates';

@@ -3,12 +3,12 @@ import { type OwnedStand, type StandPatch, standPatchSchema } from '@wayside/cor
 import { type ReactNode, useState } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useSaveAndClose } from '../../hooks/useSaveAndClose';
+import { useSaveAndClose } from '../../hooks/owner/useSaveAndClose';
 import { useScrollToError } from '../../hooks/useScrollToError';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { SPACING } from '../../styles/theme';
-import { pickChangedFields } from '../../utils/changedFields';
-import { getStandFormValues } from '../../utils/ownerForms';
+import { pickChangedFields } from '../../utils/owner/changedFields';
+import { getStandFormValues } from '../../utils/owner/ownerForms';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { FormScreen } from '../common/FormScreen';

@@ -5,7 +5,7 @@ import { useNow } from '../../hooks/useDevice';
 import { useShowToast } from '../../hooks/useToast';
 import { useEnqueueWrites } from '../../hooks/useWriteQueue';
 import { createStylesHook } from '../../styles/themedStyles';
-import { describeOwnedItem } from '../../utils/ownerText';
+import { describeOwnedItem } from '../../utils/owner/ownerText';
 import { SwitchRow } from '../common/SwitchRow';
 import { CardSegment } from './CardSegment';
 

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { StandDetail } from '@wayside/core';
 import { type ReactNode, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { usePlanMembership } from '../../hooks/usePlanMembership';
+import { usePlanMembership } from '../../hooks/plan/usePlanMembership';
 import { useRunSignedIn } from '../../hooks/useRunSignedIn';
 import { useShowToast } from '../../hooks/useToast';
-import { useTodayPlan } from '../../hooks/useTodayPlan';
-import { createStop, hasStop } from '../../utils/planEdits';
+import { useTodayPlan } from '../../hooks/plan/useTodayPlan';
+import { createStop, hasStop } from '../../utils/plan/planEdits';
 import { Button } from '../common/Button';
 
 interface AddToPlanButtonProps {

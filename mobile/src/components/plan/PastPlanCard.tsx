@@ -3,7 +3,7 @@ import type { PlanStop } from '@wayside/core';
 import type { ReactNode } from 'react';
 import type { DayPlan } from '../../offline/queryKeys';
 import { formatCount } from '../../utils/countText';
-import { getStopName } from '../../utils/planText';
+import { getStopName } from '../../utils/plan/planText';
 import { formatFullDay } from '../../utils/timeText';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -8,12 +8,12 @@ import { layout } from '../../styles/layout';
 import { RADIUS } from '../../styles/theme';
 import { useTheme } from '../../styles/themedStyles';
 import { createEnclosingBounds } from '../../utils/mapBounds';
-import { getListedStands } from '../../utils/planSchedule';
+import { getListedStands } from '../../utils/plan/planSchedule';
 import { StopBadge } from './StopBadge';
 
 /** Leaves room for the markers at the edges. */
 const BOUNDS_OPTIONS = { latScale: 1.5, lngScale: 1.3, minSpanDegrees: 0.02 };
-const MAP_HEIGHTS = { compact: 150, tall: 230 };
+const MAP_HEIGHTS = { compact: 170, tall: 230 };
 /** The markers of more stands than this overlap on the compact map. */
 const MAX_COMPACT_STAND_COUNT = 7;
 

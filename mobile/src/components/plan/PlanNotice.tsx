@@ -1,7 +1,7 @@
 import type { PlanStop } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { formatCount } from '../../utils/countText';
-import { countCashOnlyStops, getRemainingStands } from '../../utils/planSchedule';
+import { countCashOnlyStops, getRemainingStands } from '../../utils/plan/planSchedule';
 import { Notice } from '../common/Notice';
 
 export function PlanNotice({ stops }: { stops: PlanStop[] }): ReactNode {

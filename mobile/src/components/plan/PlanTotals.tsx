@@ -3,10 +3,10 @@ import type { PlanRoute } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useDevice';
-import { usePlanOrder } from '../../hooks/usePlanOrder';
+import { usePlanOrder } from '../../hooks/plan/usePlanOrder';
 import { usePreference } from '../../hooks/usePreference';
 import { layout } from '../../styles/layout';
-import { formatRouteTotals } from '../../utils/planText';
+import { formatRouteTotals } from '../../utils/plan/planText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { usePlanMembership } from '../../hooks/usePlanMembership';
+import { usePlanMembership } from '../../hooks/plan/usePlanMembership';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_SIZE } from '../../styles/theme';
-import { getStopName } from '../../utils/planText';
+import { getStopName } from '../../utils/plan/planText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';

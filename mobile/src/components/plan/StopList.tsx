@@ -3,9 +3,9 @@ import { type ReactNode, useCallback } from 'react';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
-import { usePlanOrder } from '../../hooks/usePlanOrder';
-import { useScheduledStops } from '../../hooks/useScheduledStops';
-import type { ScheduledStop } from '../../utils/planSchedule';
+import { usePlanOrder } from '../../hooks/plan/usePlanOrder';
+import { useScheduledStops } from '../../hooks/plan/useScheduledStops';
+import type { ScheduledStop } from '../../utils/plan/planSchedule';
 import { StopCard } from './StopCard';
 
 interface StopListProps {

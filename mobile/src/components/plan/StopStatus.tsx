@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useNow } from '../../hooks/useDevice';
 import { usePreference } from '../../hooks/usePreference';
-import type { ScheduledStop } from '../../utils/planSchedule';
-import { describeArrival, describeClosure } from '../../utils/planText';
+import type { ScheduledStop } from '../../utils/plan/planSchedule';
+import { describeArrival, describeClosure } from '../../utils/plan/planText';
 import { AppText } from '../common/AppText';
 import { IconText } from '../common/IconText';
 

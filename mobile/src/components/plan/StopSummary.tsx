@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
-import { usePlanOrder } from '../../hooks/usePlanOrder';
-import type { ScheduledStop } from '../../utils/planSchedule';
-import { getStopName } from '../../utils/planText';
+import { usePlanOrder } from '../../hooks/plan/usePlanOrder';
+import type { ScheduledStop } from '../../utils/plan/planSchedule';
+import { getStopName } from '../../utils/plan/planText';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { StopStatus } from './StopStatus';

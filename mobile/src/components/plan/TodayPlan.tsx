@@ -3,12 +3,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useExploreAction } from '../../hooks/useExploreAction';
-import { usePlanRoute } from '../../hooks/usePlanRoute';
+import { usePlanRoute } from '../../hooks/plan/usePlanRoute';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/theme';
-import { getListedStands, getRemainingStands, MINUTES_PER_STOP } from '../../utils/planSchedule';
+import {
+  getListedStands,
+  getRemainingStands,
+  MINUTES_PER_STOP,
+} from '../../utils/plan/planSchedule';
 import { AppText } from '../common/AppText';
 import { Placeholder } from '../common/Placeholder';
 import { PlanMap } from './PlanMap';

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { PlannedStand, PlanStop } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useEditPlan } from '../../hooks/useEditPlan';
+import { useEditPlan } from '../../hooks/plan/useEditPlan';
 import { useShowToast } from '../../hooks/useToast';
-import { setStopVisited } from '../../utils/planEdits';
-import { getStopName } from '../../utils/planText';
+import { setStopVisited } from '../../utils/plan/planEdits';
+import { getStopName } from '../../utils/plan/planText';
 import { Touchable } from '../common/Touchable';
 import { StopBadge } from './StopBadge';
 

@@ -6,7 +6,7 @@ import { useShowToast } from '../../hooks/useToast';
 import { useEnqueueWrites } from '../../hooks/useWriteQueue';
 import { formatAge } from '../../utils/timeText';
 import { Button } from '../common/Button';
-import { RowGroup } from '../account/RowGroup';
+import { RowGroup } from '../common/RowGroup';
 import { ListRow } from '../common/ListRow';
 
 export function BlockedPersonCard({ block }: { block: Block }): ReactNode {

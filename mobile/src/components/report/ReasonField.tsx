@@ -1,7 +1,7 @@
 import { REPORT_REASONS, type ReportReason } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { REPORT_REASON_TEXT } from '../../utils/reportText';
-import { RowGroup } from '../account/RowGroup';
+import { RowGroup } from '../common/RowGroup';
 import { Field } from '../common/Field';
 import type { IconName } from '../common/Icon';
 import { RadioRow } from '../common/RadioRow';

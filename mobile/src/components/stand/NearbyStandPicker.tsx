@@ -7,12 +7,12 @@ import { usePreference } from '../../hooks/usePreference';
 import { removeById } from '../../offline/overlays/collections';
 import type { StandReference } from '../../offline/writes';
 import { formatDistance } from '../../utils/distanceText';
-import { RowGroup } from '../account/RowGroup';
+import { RowGroup } from '../common/RowGroup';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { LoadingIndicator } from '../common/QueryFallback';
 import { RadioRow } from '../common/RadioRow';
-import { CATEGORY_ICONS } from './categoryIcons';
+import { getStandIcon } from './categoryIcons';
 
 // An imported listing can be placed at its town's center, several kilometers from the stand.
 const SEARCH_RADIUS_METERS = 10_000;
@@ -48,7 +48,7 @@ export function NearbyStandPicker({
         {options.slice(0, visibleCount).map((option) => (
           <RadioRow
             key={option.id}
-            icon={CATEGORY_ICONS[option.categories[0] ?? 'other']}
+            icon={getStandIcon(option)}
             label={option.name}
             description={`${formatDistance(calculateDistanceMeters(stand, option), distanceUnit)} from this stand`}
             isSelected={option.id === selectedId}

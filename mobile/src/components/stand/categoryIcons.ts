@@ -11,3 +11,8 @@ export const CATEGORY_ICONS: Record<Category, IconName> = {
   firewood: 'campfire',
   other: 'basket-outline',
 };
+
+/** A stand is represented by its first category. */
+export function getStandIcon({ categories }: { categories: Category[] }): IconName {
+  return CATEGORY_ICONS[categories[0] ?? 'other'];
+}

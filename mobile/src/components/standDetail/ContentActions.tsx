@@ -1,13 +1,13 @@
 import type { StandDetail } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useBlockAuthor } from '../../hooks/useBlockAuthor';
+import { useBlockAuthor } from '../../hooks/standDetail/useBlockAuthor';
 import { useDeleteContent } from '../../hooks/useDeleteContent';
 import { useIsOnline } from '../../hooks/useDevice';
-import { useOpenReport } from '../../hooks/useOpenReport';
+import { useOpenReport } from '../../hooks/standDetail/useOpenReport';
 import { useUnsentContentEntry } from '../../hooks/useUnsentContent';
 import { layout } from '../../styles/layout';
-import type { StandContent } from '../../utils/standPhotos';
+import type { StandContent } from '../../utils/standDetail/standPhotos';
 import { Button } from '../common/Button';
 
 interface ContentActionsProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useNow } from '../../hooks/useDevice';
 import { layout } from '../../styles/layout';
-import type { StandContent } from '../../utils/standPhotos';
+import type { StandContent } from '../../utils/standDetail/standPhotos';
 import { formatAge } from '../../utils/timeText';
 import { AppText } from '../common/AppText';
 

@@ -6,7 +6,7 @@ import type { QueueEntry } from '../../offline/writes';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/theme';
 import { createStylesHook } from '../../styles/themedStyles';
-import type { StandContent } from '../../utils/standPhotos';
+import type { StandContent } from '../../utils/standDetail/standPhotos';
 import { Button } from '../common/Button';
 import { IconText } from '../common/IconText';
 import { Tag } from '../common/Tag';

@@ -1,7 +1,7 @@
 import type { StandDetail } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { useNow } from '../../hooks/useDevice';
-import { sortInSeasonFirst } from '../../utils/goodsOrder';
+import { sortInSeasonFirst } from '../../utils/standDetail/goodsOrder';
 import { Card } from '../common/Card';
 import { DividedList } from '../common/DividedList';
 import { ListRow } from '../common/ListRow';

@@ -5,7 +5,7 @@ import { useNow } from '../../hooks/useDevice';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/theme';
 import { createStylesHook } from '../../styles/themedStyles';
-import { describeIntervals, describeSeason } from '../../utils/scheduleText';
+import { describeIntervals, describeSeason } from '../../utils/standDetail/scheduleText';
 import { formatWeekday } from '../../utils/timeText';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

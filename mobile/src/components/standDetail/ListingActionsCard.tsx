@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StandDetail } from '@wayside/core';
 import type { ReactNode } from 'react';
-import { useClaimStatus } from '../../hooks/useClaimStatus';
-import { useOpenReport } from '../../hooks/useOpenReport';
+import { useClaimStatus } from '../../hooks/standDetail/useClaimStatus';
+import { useOpenReport } from '../../hooks/standDetail/useOpenReport';
 import { useRunSignedIn } from '../../hooks/useRunSignedIn';
-import { RowGroup } from '../account/RowGroup';
+import { RowGroup } from '../common/RowGroup';
 import { ListRow } from '../common/ListRow';
 
 function ClaimRow({ stand: { id, name } }: { stand: StandDetail }): ReactNode {

@@ -3,7 +3,7 @@ import type { StandDetail } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { useSession } from '../../hooks/useSession';
 import { Button } from '../common/Button';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow } from '../common/ButtonRow';
 
 /** The actions that only the stand's owners or a moderator see. */
 export function ManagementActions({ stand }: { stand: StandDetail }): ReactNode {

@@ -6,7 +6,7 @@ import type { GalleryRefType } from 'react-native-zoom-toolkit';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/theme';
 import { createStylesHook } from '../../styles/themedStyles';
-import type { StandPhoto } from '../../utils/standPhotos';
+import type { StandPhoto } from '../../utils/standDetail/standPhotos';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { ContentActions } from './ContentActions';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { Button } from '../common/Button';
 import { AddToPlanButton } from '../plan/AddToPlanButton';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow } from '../common/ButtonRow';
 
 export function StandFooter({ stand }: { stand: StandDetail }): ReactNode {
   const { openDirections } = useExternalLinks();

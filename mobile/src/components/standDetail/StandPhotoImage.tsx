@@ -2,7 +2,7 @@ import type { StandDetail } from '@wayside/core';
 import type { ReactNode } from 'react';
 import type { PhotoViewProps } from '../../adapters';
 import { useAdapters } from '../../context/ServicesContext';
-import type { StandPhoto } from '../../utils/standPhotos';
+import type { StandPhoto } from '../../utils/standDetail/standPhotos';
 import { RemotePhoto } from '../common/RemotePhoto';
 
 interface StandPhotoImageProps extends Pick<PhotoViewProps, 'contentFit' | 'style'> {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOpenReport } from '../../hooks/useOpenReport';
+import { useOpenReport } from '../../hooks/standDetail/useOpenReport';
 import { CONTROL_HEIGHT, SPACING } from '../../styles/theme';
 import { createStylesHook } from '../../styles/themedStyles';
 import { AppText } from '../common/AppText';

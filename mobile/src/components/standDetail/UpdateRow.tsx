@@ -1,12 +1,12 @@
 import type { StandDetail, StandUpdate } from '@wayside/core';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useOpenPhoto } from '../../hooks/useOpenPhoto';
+import { useOpenPhoto } from '../../hooks/standDetail/useOpenPhoto';
 import { useUnsentUploads } from '../../hooks/useUnsentContent';
 import { layout } from '../../styles/layout';
 import { RADIUS, SPACING } from '../../styles/theme';
 import { createStylesHook } from '../../styles/themedStyles';
-import { findUpdatePhoto } from '../../utils/standPhotos';
+import { findUpdatePhoto } from '../../utils/standDetail/standPhotos';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';

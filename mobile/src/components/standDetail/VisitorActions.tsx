@@ -3,7 +3,7 @@ import type { StandSummary } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useRunSignedIn } from '../../hooks/useRunSignedIn';
-import { useStandMembership } from '../../hooks/useStandMembership';
+import { useStandMembership } from '../../hooks/following/useStandMembership';
 import { layout } from '../../styles/layout';
 import { RoundAction } from './RoundAction';
 

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { SPACING } from '../../styles/theme';
-import type { StandPhoto } from '../../utils/standPhotos';
+import type { StandPhoto } from '../../utils/standDetail/standPhotos';
 import { StandPhotoImage } from './StandPhotoImage';
 
 const MAX_ZOOM_SCALE = 4;
