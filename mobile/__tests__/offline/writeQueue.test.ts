@@ -113,6 +113,28 @@ test('waits for Retry-After even when the connection returns earlier', async () 
   expect(requests.map(({ headers }) => headers['Queue-Delay-Seconds'])).toEqual(['0', '120']);
 });
 
+test('keeps only the last waiting edit of a plan', async () => {
+  app.adapters.connectivity.setOnline(false);
+  const write = { type: 'replace_plan', date: '2027-06-05', stops: [] };
+  await app.enqueueWrites({ ...write, stops: [{ standId: 'removed', order: 0, visited: false }] });
+
+  await app.enqueueWrites(write);
+
+  expect(app.getEntries()).toMatchObject([{ write }]);
+});
+
+test('treats the deletion of a photo that never arrived as sent', async () => {
+  app.api.setResponse('DELETE /photos/:id', buildErrorResponse('not_found'));
+
+  await app.enqueueWrites({
+    type: 'delete_photo',
+    stand: buildStandWrite().stand,
+    photoId: 'ab-12',
+  });
+
+  expect(app.getEntries()).toEqual([]);
+});
+
 describe('a 4xx rejection', () => {
   beforeEach(async () => {
     app.api.setResponse('POST /stands', ({ body }) =>

@@ -80,7 +80,7 @@ test('uploads a draft on Retry', async () => {
   await waitFor(() => expect(adapters.fileUploader.uploadFile).toHaveBeenCalledTimes(1));
 });
 
-test('removes a deleted unsent update and its photo from the queue', async () => {
+test('replaces a deleted unsent update and its photo with a deletion', async () => {
   const writes = [UPDATE_WRITE, buildUpload({ updateId: UPDATE.id })];
   const { adapters, user } = await renderWithQueue(writes);
   await setOnline(adapters, false);
@@ -88,7 +88,9 @@ test('removes a deleted unsent update and its photo from the queue', async () =>
   await pressButton('Options for this update');
   await pressButton('Delete update');
 
-  expect(await readQueueEntries(adapters.keyValueStorage, user.id)).toEqual([]);
+  expect(await readQueueEntries(adapters.keyValueStorage, user.id)).toMatchObject([
+    { write: { type: 'delete_update', updateId: UPDATE.id } },
+  ]);
 });
 
 test('disables Delete while an update is being sent', async () => {

@@ -11,3 +11,11 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 
 setUpTests();
+
+// The test renderer has no native views, so the bottom sheet finds no handle for its scroll view.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") {
+    printWarning(message, ...details);
+  }
+};

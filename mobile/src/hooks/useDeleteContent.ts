@@ -11,7 +11,7 @@ import {
 
 /**
  * Returns the function that asks for confirmation and then deletes the user's photo or update.
- * Content that has not been sent is removed from the queue instead, so it is never published.
+ * Unsent content leaves the queue and is deleted too, because an earlier attempt may have arrived.
  */
 export function useDeleteContent(
   { id, name }: StandReference,
@@ -34,7 +34,8 @@ export function useDeleteContent(
     }
     if (unsentEntry) {
       await removeEntry(unsentEntry);
-    } else if (contentType === 'photo') {
+    }
+    if (contentType === 'photo') {
       await enqueueWrites({ type: 'delete_photo', stand, photoId: contentId });
     } else {
       await enqueueWrites({ type: 'delete_update', stand, updateId: contentId });

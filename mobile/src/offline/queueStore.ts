@@ -21,6 +21,16 @@ export interface QueueState {
 
 export type QueueStore = StoreApi<QueueState>;
 
+// Each replace_plan holds the whole plan, so a day of offline edits needs only the last.
+function isSupersededBy({ write, status }: QueueEntry, nextWrite: Write): boolean {
+  return (
+    status === 'waiting' &&
+    write.type === 'replace_plan' &&
+    nextWrite.type === 'replace_plan' &&
+    write.date === nextWrite.date
+  );
+}
+
 export function createQueueStore(userId: string, adapters: QueueAdapters): QueueStore {
   const { createUuid, fileStorage, keyValueStorage } = adapters;
   const mutex = new Mutex();
@@ -55,7 +65,10 @@ export function createQueueStore(userId: string, adapters: QueueAdapters): Queue
       loadEntries: () => mutex.runExclusive(loadOnce),
 
       enqueueWrites: (writes) =>
-        changeEntries((entries) => [...entries, ...writes.map(createEntry)]),
+        changeEntries((entries) => [
+          ...entries.filter((entry) => !writes.some((write) => isSupersededBy(entry, write))),
+          ...writes.map(createEntry),
+        ]),
 
       updateEntry: (entryId, changes) =>
         changeEntries((entries) =>

@@ -2,7 +2,7 @@ import { MAX_QUEUE_DELAY_SECONDS, QUEUE_DELAY_HEADER } from '@wayside/core';
 import type { Adapters } from '../adapters';
 import { createAuthorizationHeader, sendApiRequest } from '../lib/apiClient';
 import { parseApiResponse } from '../lib/apiResponse';
-import { RequestError } from '../lib/requestError';
+import { getErrorCode, RequestError } from '../lib/requestError';
 import { startTimeout } from '../lib/timeout';
 import { buildUploadFields, buildWriteRequest } from './writeRequests';
 import type { JsonWrite, PhotoUpload, QueueEntry } from './writes';
@@ -25,7 +25,14 @@ async function sendJsonWrite(
   headers: RequestHeaders,
 ): Promise<void> {
   const request = buildWriteRequest(write);
-  const body = await sendApiRequest(apiBaseUrl, { ...request, headers });
+  const body = await sendApiRequest(apiBaseUrl, { ...request, headers }).catch((error: unknown) => {
+    // Content that the user deleted while it was queued usually never reached the server.
+    const isContentDeletion = write.type === 'delete_photo' || write.type === 'delete_update';
+    if (isContentDeletion && getErrorCode(error) === 'not_found') {
+      return null;
+    }
+    throw error;
+  });
   // A write with a body is answered with its resource, and one without a body with 204.
   if (request.body) {
     assertResourceBody(body);
