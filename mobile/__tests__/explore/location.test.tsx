@@ -70,6 +70,24 @@ test('follows a late position after the map has only changed height', async () =
   expect(getMapCenter()).toEqual(DEFAULT_POSITION);
 });
 
+test.each([
+  { status: 'denied', area: 'last searched place', expectedCenter: BURLINGTON },
+  { status: 'unavailable', area: 'last viewed area', expectedCenter: DEFAULT_POSITION },
+])(
+  'opens on the $area after a restart with location $status',
+  async ({ status, expectedCenter }) => {
+    const responses = { 'GET /geocode': buildPage([buildPlace('Burlington, VT')]) };
+    const { adapters, unmount } = await renderExplore({ position: { status }, responses });
+    await submitSearch('burlington');
+    await panMap(DEFAULT_POSITION);
+    unmount();
+
+    await renderExplore({ adapters });
+
+    expect(getMapCenter()).toEqual(expectedCenter);
+  },
+);
+
 describe.each(['denied', 'unavailable'])('with location %s', (status) => {
   const position = { status };
 
@@ -77,18 +95,6 @@ describe.each(['denied', 'unavailable'])('with location %s', (status) => {
     await renderExplore({ position });
 
     expect(getMap().props.bounds).toEqual(COUNTRY_BOUNDS);
-  });
-
-  test('opens on the last searched place after a restart', async () => {
-    const responses = { 'GET /geocode': buildPage([buildPlace('Burlington, VT')]) };
-    const { adapters, unmount } = await renderExplore({ position, responses });
-    await submitSearch('burlington');
-    await panMap(DEFAULT_POSITION);
-    unmount();
-
-    await renderExplore({ adapters });
-
-    expect(getMapCenter()).toEqual(BURLINGTON);
   });
 
   test('shows no distances', async () => {

@@ -1,7 +1,8 @@
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, type Query } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { type CachedStand, getCachedStands } from '../offline/cachedStands';
+import { isPersistable } from '../offline/cachePersistence';
 
 /** Every cached stand, kept current as queries succeed and stands are evicted. */
 export function useCachedStands(): CachedStand[] {
@@ -13,7 +14,11 @@ export function useCachedStands(): CachedStand[] {
     // the queries' own notifications, so that a response causes one render.
     const renewCache = notifyManager.batchCalls(() => setCache(getViewerCache()));
     return queryClient.getQueryCache().subscribe((event) => {
-      if (event.type === 'updated' && event.action.type === 'success') {
+      if (
+        event.type === 'updated' &&
+        event.action.type === 'success' &&
+        isPersistable(event.query as Query)
+      ) {
         renewCache();
       }
     });

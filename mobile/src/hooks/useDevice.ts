@@ -25,7 +25,13 @@ export function useRequestPosition(): () => Promise<PositionResult> {
   const { adapters, deviceStore } = useServices();
   return useCallback(async () => {
     const position = await adapters.location.requestPosition();
-    deviceStore.setState({ position });
+    // A fix often times out without signal, and the last one still gives useful distances.
+    if (
+      position.status !== 'unavailable' ||
+      deviceStore.getState().position?.status !== 'granted'
+    ) {
+      deviceStore.setState({ position });
+    }
     return position;
   }, [adapters, deviceStore]);
 }

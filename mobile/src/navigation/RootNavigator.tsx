@@ -6,8 +6,10 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StatusBar } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardAvoider } from '../components/common/KeyboardAvoider';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AddPhotoScreen } from '../screens/AddPhotoScreen';
 import { AddStandScreen } from '../screens/AddStandScreen';
@@ -56,12 +58,22 @@ function createNavigationTheme(colorScheme: ColorScheme): Theme {
   };
 }
 
+// iOS shows a screen that is pushed from a modal as a sheet, whose insets differ from the root's.
+function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
+  return <SafeAreaProvider>{children}</SafeAreaProvider>;
+}
+
+// One KeyboardAvoider spans a modal's steps, because a new one would miss the open keyboard.
+function renderModalLayout({ children }: { children: ReactNode }): ReactElement {
+  return <KeyboardAvoider>{children}</KeyboardAvoider>;
+}
+
 export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactNode {
   const { colorScheme } = useTheme();
   return (
     <NavigationContainer initialState={initialState} theme={createNavigationTheme(colorScheme)}>
       <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="StandDetail" component={StandDetailScreen} />
         <Stack.Screen name="Favorites" component={FavoritesScreen} />
@@ -75,6 +87,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen name="ModeratorQueue" component={ModeratorQueueScreen} />
         <Stack.Screen name="ModerateStand" component={ModerateStandScreen} />
         <Stack.Group
+          screenLayout={renderModalLayout}
           screenOptions={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
         >
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />

@@ -14,7 +14,7 @@ import type { ViewerCache } from './viewerCache';
 const CACHE_FORMAT_VERSION = '1';
 
 // A query whose refetch failed keeps its data, which is what the app shows offline.
-function isPersistable(query: Query): boolean {
+export function isPersistable(query: Query): boolean {
   const hasPersistedKey = [AREA_KEY, VIEWER_KEY].some((queryKey) =>
     matchQuery({ queryKey }, query),
   );
@@ -39,6 +39,9 @@ export async function startCachePersistence(
   await persistQueryClientRestore(options).catch(() => {});
 
   return queryClient.getQueryCache().subscribe((event) => {
+    if (!isPersistable(event.query as Query)) {
+      return;
+    }
     const hasNewData = event.type === 'updated' && event.action.type === 'success';
     if (hasNewData) {
       enforceCacheBudget(getViewerCache());

@@ -24,6 +24,7 @@ export function IosDateTimePicker({
         <Pressable style={styles.fill} accessible={false} onPress={onCancel} />
         <View
           style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+          collapsable={false}
           onAccessibilityEscape={onCancel}
         >
           <View style={styles.header}>

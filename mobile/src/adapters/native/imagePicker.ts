@@ -7,6 +7,8 @@ import {
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import type { ImagePicker, ImagePickResult } from '../photos';
 
+const PICKER_DISMISSAL_MS = 600;
+
 function parsePickerResponse(response: ImagePickerResponse): ImagePickResult {
   if (response.didCancel) {
     return { status: 'cancelled' };
@@ -36,7 +38,12 @@ async function pickFromCamera(): Promise<ImagePickResult> {
 }
 
 async function pickFromLibrary(): Promise<ImagePickResult> {
-  return parsePickerResponse(await launchImageLibrary({ mediaType: 'photo' }));
+  const response = await launchImageLibrary({ mediaType: 'photo' });
+  // On iOS the library responds while its picker is still closing, and a modal cannot open then.
+  if (Platform.OS === 'ios' && response.assets) {
+    await new Promise<void>((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
+  }
+  return parsePickerResponse(response);
 }
 
 // No size or quality option is set, because the library measures fileSize after applying them.

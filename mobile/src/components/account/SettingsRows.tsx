@@ -29,7 +29,7 @@ function PreferenceRow<Name extends keyof Preferences>({
 }: PreferenceRowProps<Name>): ReactNode {
   const [value, setValue] = usePreference(name);
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View collapsable={false} role="radiogroup" aria-label={label}>
       <ListRow icon={icon} label={label} />
       <View style={styles.options}>
         <ChipGroup>

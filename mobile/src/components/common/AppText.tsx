@@ -20,6 +20,9 @@ const DEFAULT_COLORS: Record<Variant, ColorName> = {
   metadata: 'secondaryText',
 };
 
+// Body text follows the system's text size in full. The wide heading font would break words.
+const MAX_FONT_SCALES: Partial<Record<Variant, number>> = { title: 1.4, heading: 1.6, button: 1.5 };
+
 export function AppText({
   variant = 'body',
   color = DEFAULT_COLORS[variant],
@@ -30,6 +33,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[TYPOGRAPHY[variant], { color: colors[color] }, isCentered && styles.centered, style]}
     />

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
 import { IconText } from './IconText';
@@ -13,6 +13,13 @@ export interface FieldProps {
 
 /** A form control with its label above, and its error or hint below. */
 export function Field({ label, hint, error, children }: FieldProps): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
+
   return (
     <View style={styles.field}>
       <AppText variant="secondary" color="text" style={styles.label}>
@@ -20,7 +27,7 @@ export function Field({ label, hint, error, children }: FieldProps): ReactNode {
       </AppText>
       {children}
       {error ? (
-        <View role="alert" aria-live="polite">
+        <View role="alert" collapsable={false} aria-live="polite">
           <IconText icon="alert-circle-outline" text={error} color="danger" />
         </View>
       ) : null}

@@ -33,7 +33,6 @@ function Header({ title, exit = 'back', headerAction }: HeaderProps): ReactNode 
       <AppText
         variant="title"
         role="heading"
-        maxFontSizeMultiplier={1.4}
         numberOfLines={2}
         style={exit === 'none' ? styles.tabTitle : styles.stackTitle}
       >

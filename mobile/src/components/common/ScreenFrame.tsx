@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, use, useMemo } from 'react';
+import { createContext, type ReactNode, use, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -9,6 +9,9 @@ import { SPACING } from '../../styles/theme';
 import { createStylesHook } from '../../styles/themedStyles';
 import { SyncBanner } from './SyncBanner';
 import { ToastView } from './ToastView';
+
+/** The distance from the top of the screen to the frame's `children`. */
+export const ContentOffsetContext = createContext(0);
 
 export interface ScreenFrameProps {
   /** Stays at the bottom of the screen, below the toast. */
@@ -28,6 +31,7 @@ export function ScreenFrame({ footer, toastOffset, children }: ScreenFrameProps)
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const syncStatus = useSyncStatus();
+  const [contentOffset, setContentOffset] = useState(0);
   const hasBanner = syncStatus !== null;
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const contentInsets = useMemo(
@@ -37,8 +41,10 @@ export function ScreenFrame({ footer, toastOffset, children }: ScreenFrameProps)
   return (
     <View style={styles.frame}>
       {syncStatus && <SyncBanner status={syncStatus} />}
-      <View style={layout.fill}>
-        <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+      <View style={layout.fill} onLayout={(event) => setContentOffset(event.nativeEvent.layout.y)}>
+        <SafeAreaInsetsContext value={contentInsets}>
+          <ContentOffsetContext value={contentOffset}>{children}</ContentOffsetContext>
+        </SafeAreaInsetsContext>
         {isFocused && <ToastView bottomOffset={toastOffset} />}
       </View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -22,7 +22,11 @@ export function SyncBanner({ status }: { status: SyncStatus }): ReactNode {
   const destination = status.destination === route.name ? null : status.destination;
   const Row = destination ? Touchable : View;
   return (
-    <View style={[styles.banner, { paddingTop: insets.top }]} aria-live="polite">
+    <View
+      style={[styles.banner, { paddingTop: insets.top }]}
+      collapsable={false}
+      aria-live="polite"
+    >
       <Row
         onPress={() => destination && navigation.navigate(destination)}
         style={styles.row}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type SearchFieldOptions, useSearchField } from '../../hooks/explore/useSearchField';
@@ -6,6 +6,7 @@ import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/theme';
 import { createStylesHook } from '../../styles/themedStyles';
 import { IconButton } from '../common/IconButton';
+import { ContentOffsetContext } from '../common/ScreenFrame';
 import { FilterChips, type FilterProps } from './FilterChips';
 import { SearchField } from './SearchField';
 import { SuggestionList } from './SuggestionList';
@@ -40,6 +41,7 @@ export function ExploreHeader({
     <KeyboardAvoidingView
       behavior="padding"
       enabled={isEditing}
+      keyboardVerticalOffset={use(ContentOffsetContext)}
       style={[
         isEditing || showsList ? styles.opaque : styles.floating,
         isEditing && layout.fill,

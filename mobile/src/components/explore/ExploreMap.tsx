@@ -43,7 +43,8 @@ export function ExploreMap({ camera, results, isCovered, onShowList }: ExploreMa
   useSelectionVisibility(camera, selectedStand);
 
   return (
-    <View style={StyleSheet.absoluteFill} aria-hidden={isCovered}>
+    // If aria-hidden toggled view flattening, Android would detach and recreate the map.
+    <View style={StyleSheet.absoluteFill} aria-hidden={isCovered} collapsable={false}>
       <View style={layout.fill} onTouchStart={camera.handleTouch}>
         <MapView
           ref={camera.mapRef}

@@ -85,8 +85,5 @@ const useStyles = createStylesHook((colors) => ({
     padding: 0,
     color: colors.text,
     fontSize: TYPOGRAPHY.body.fontSize,
-    // The enclosing field shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

@@ -12,7 +12,7 @@ import type { PlaceholderProps } from '../common/Placeholder';
 export function StatusCard({ icon, heading, message, action }: PlaceholderProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.surface, styles.card]} aria-live="polite">
+    <View style={[styles.surface, styles.card]} collapsable={false} aria-live="polite">
       <View style={styles.row}>
         <Icon name={icon} size={26} color="accent" />
         <View style={layout.fill}>

@@ -51,7 +51,12 @@ export function SummarySheet({ stands, animatedPosition, onClose }: SummarySheet
       handleIndicatorStyle={styles.handle}
     >
       <BottomSheetScrollView>
-        <View style={styles.content} onAccessibilityEscape={onClose} testID="summary-sheet">
+        <View
+          style={styles.content}
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          testID="summary-sheet"
+        >
           {stands.length > 1 && (
             <View style={styles.pager}>
               <IconButton

@@ -21,7 +21,7 @@ export function ConsequenceRow({
 }
 
 const styles = StyleSheet.create({
-  row: { ...layout.row, gap: 12 },
-  consequence: { flex: 1, paddingVertical: SPACING.xs },
+  row: { ...layout.wrappingRow, justifyContent: 'flex-end', columnGap: 12 },
+  consequence: { flexGrow: 1, flexBasis: '50%', paddingVertical: SPACING.xs },
   button: { minWidth: 116 },
 });

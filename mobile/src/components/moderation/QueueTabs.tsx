@@ -18,7 +18,7 @@ interface QueueTabsProps {
 export function QueueTabs({ counts, selectedName, onSelect }: QueueTabsProps): ReactNode {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.tabList}>
+    <View collapsable={false} role="tablist" style={styles.tabList}>
       <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.tabs}>
         {QUEUE_NAMES.map((name) => {
           const { label } = QUEUE_DEFINITIONS[name];

@@ -21,7 +21,7 @@ export function OptionGrid({
 }: OptionGridProps): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" style={styles.grid}>
+    <View collapsable={false} role="radiogroup" style={styles.grid}>
       {labels.map((label, index) => {
         const isSelected = index === selectedIndex;
         return (

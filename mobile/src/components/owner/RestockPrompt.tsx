@@ -18,7 +18,7 @@ export function RestockPrompt({ offer }: { offer: RestockOffer }): ReactNode {
 
   return (
     <View style={layout.row} testID="restock-prompt">
-      <View style={layout.fill} aria-live="polite">
+      <View style={layout.fill} collapsable={false} aria-live="polite">
         <AppText variant="metadata">Tell your followers?</AppText>
         <AppText numberOfLines={4}>“{offer.text}”</AppText>
       </View>

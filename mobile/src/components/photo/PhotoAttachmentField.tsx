@@ -7,6 +7,7 @@ import type { PickedPhoto } from '../../utils/pickedPhoto';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Field } from '../common/Field';
+import { KeyboardAvoider } from '../common/KeyboardAvoider';
 import { LocalThumbnail } from './LocalThumbnail';
 import { PhotoPreview } from './PhotoPreview';
 import { PhotoSourcePicker } from './PhotoSourcePicker';
@@ -61,13 +62,15 @@ export function PhotoAttachmentField({
         >
           {/* The form's ScreenFrame reports no top inset while it shows the sync banner. */}
           <SafeAreaProvider>
-            <PhotoPreview
-              picker={picker}
-              image={picker.state.image}
-              exit="none"
-              confirmLabel="Use photo"
-              onConfirm={attachPhoto}
-            />
+            <KeyboardAvoider>
+              <PhotoPreview
+                picker={picker}
+                image={picker.state.image}
+                exit="none"
+                confirmLabel="Use photo"
+                onConfirm={attachPhoto}
+              />
+            </KeyboardAvoider>
           </SafeAreaProvider>
         </Modal>
       )}

@@ -52,7 +52,8 @@ export function PlanMap({ stops }: { stops: PlanStop[] }): ReactNode {
           ({ stand, visited }, index) =>
             stand && (
               <MapMarker
-                key={stand.id}
+                // Android reads zIndex only when a marker mounts.
+                key={`${stand.id}:${index}:${visited}`}
                 coordinates={stand}
                 anchor="center"
                 appearanceKey={`${index}:${visited}:${colorScheme}`}

@@ -38,7 +38,12 @@ export function PhotoViewer({
   const [showsControls, setShowsControls] = useState(true);
   const index = photos.indexOf(photo);
   return (
-    <View style={styles.viewer} onAccessibilityEscape={onClose} testID="photo-viewer">
+    <View
+      style={styles.viewer}
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+      testID="photo-viewer"
+    >
       <ZoomGallery
         ref={galleryRef}
         stand={stand}

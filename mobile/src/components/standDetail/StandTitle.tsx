@@ -14,7 +14,6 @@ export function StandTitle({ stand }: { stand: StandSummary }): ReactNode {
       <AppText
         variant="title"
         role="heading"
-        maxFontSizeMultiplier={1.4}
         style={stand.name.length > LONG_NAME_LENGTH && styles.longName}
       >
         {stand.name}

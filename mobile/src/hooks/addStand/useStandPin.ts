@@ -29,7 +29,9 @@ export function useStandPin(mapCenter: Coordinates): StandPin {
   const requestPosition = useRequestPosition();
   const mapRef = useRef<MapViewHandle>(null);
   const isMovedDuringRequestRef = useRef(false);
-  const [isLocating, setIsLocating] = useState(true);
+  const [positionStatus, setPositionStatus] = useState<PositionResult['status'] | 'locating'>(
+    'locating',
+  );
   const [pin, setPin] = useState<PinState>({
     coordinates: lastCoordinates ?? mapCenter,
     isMovedByUser: false,
@@ -48,9 +50,9 @@ export function useStandPin(mapCenter: Coordinates): StandPin {
 
   async function movePinToPosition(): Promise<PositionResult> {
     isMovedDuringRequestRef.current = false;
-    setIsLocating(true);
+    setPositionStatus('locating');
     const position = await requestPosition();
-    setIsLocating(false);
+    setPositionStatus(position.status);
     if (position.status === 'granted' && !isMovedDuringRequestRef.current) {
       const { coordinates } = position;
       setPin({ coordinates, isMovedByUser: false });
@@ -65,6 +67,7 @@ export function useStandPin(mapCenter: Coordinates): StandPin {
     void refreshPosition();
   }, []);
 
-  const needsPlacement = !isLocating && lastCoordinates === null && !pin.isMovedByUser;
+  const isLocating = positionStatus === 'locating';
+  const needsPlacement = !isLocating && positionStatus !== 'granted' && !pin.isMovedByUser;
   return { ...pin, mapRef, initialBounds, isLocating, needsPlacement, movePin, movePinToPosition };
 }

@@ -76,7 +76,7 @@ export function useExploreCamera(): ExploreCamera {
     }
     if (position.status === 'granted') {
       showSurroundings(position.coordinates);
-    } else {
+    } else if (position.status === 'denied') {
       showBounds(preferencesStore.getState().lastSearchedBounds ?? COUNTRY_BOUNDS);
     }
   });

@@ -23,7 +23,6 @@ export function useBlockAuthor(
     }
   }
 
-  // The confirmation precedes sign-in, because iOS drops an alert while a modal is closing.
   return async () => {
     const isConfirmed = await dialogs.requestConfirmation({
       title: `Block ${authorName}?`,
