@@ -8,25 +8,12 @@ export const REPORT_REASON_TEXT: Record<ReportReason, { label: string; descripti
   inappropriate: { label: 'Inappropriate', description: 'Offensive, spam or off topic' },
 };
 
-const REMOVAL_TEXT = 'A moderator agreed and removed it.';
-
-const RESOLUTION_TEXT: Record<ReportReason, string> = {
-  incorrect: 'A moderator agreed that it needs correcting.',
-  unsafe: REMOVAL_TEXT,
-  private: REMOVAL_TEXT,
-  duplicate: 'The two listings were merged.',
-  inappropriate: REMOVAL_TEXT,
-};
-
-export function describeReportOutcome({
-  status,
-  reason,
-}: Pick<ContentReport, 'status' | 'reason'>): string {
+export function describeReportOutcome({ status }: Pick<ContentReport, 'status'>): string {
   switch (status) {
     case 'open':
       return 'A moderator will look at it.';
     case 'resolved':
-      return RESOLUTION_TEXT[reason];
+      return 'It’s been dealt with. Thank you.';
     case 'dismissed':
       return 'A moderator looked at it and made no change.';
   }

@@ -7,7 +7,7 @@ import {
   sendDecision,
   sendReport,
 } from '../support/moderation';
-import { setUpTestServer } from '../support/testServer';
+import { queryRows, setUpTestServer } from '../support/testServer';
 
 const THREE_INCORRECT = ['incorrect', 'incorrect', 'incorrect'];
 
@@ -32,6 +32,24 @@ describe.each([
     await reportContent(content, ['unsafe', 'private']);
 
     expect(await readStatus(content)).toBe('approved');
+  });
+
+  test('stays approved when two of its three reporters have deleted their accounts', async () => {
+    await reportContent(content, ['incorrect', 'incorrect']);
+    await queryRows('DELETE FROM users WHERE id IN (SELECT reporter_id FROM reports)');
+
+    await reportContent(content, ['incorrect']);
+
+    expect(await readStatus(content)).toBe('approved');
+  });
+
+  test('stays hidden for a private report that arrived after it was hidden', async () => {
+    const [first, second] = await reportContent(content, [...THREE_INCORRECT, 'private']);
+
+    await sendDecision(`reports/${first.id}/reject`);
+    await sendDecision(`reports/${second.id}/reject`);
+
+    expect(await readStatus(content)).toBe(hiddenStatus);
   });
 
   test('is hidden by three simultaneous reports', async () => {

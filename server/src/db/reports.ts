@@ -79,9 +79,10 @@ export async function insertReport(db: Queryable, report: ReportRow): Promise<bo
   return rowCount === 1;
 }
 
+/** `totalCount` omits deleted accounts, or one person could report, sign up again and repeat. */
 export function countOpenReports(db: Queryable, target: ContentKey): Promise<OpenReportCounts> {
   return db.queryRow<OpenReportCounts>(
-    `SELECT count(*) AS "totalCount", count(*) FILTER (WHERE priority = 0) AS "urgentCount"
+    `SELECT count(reporter_id) AS "totalCount", count(*) FILTER (WHERE priority = 0) AS "urgentCount"
      FROM reports WHERE target_id = $1 AND target_type = $2 AND status = 'open'`,
     [target.id, target.type],
   );

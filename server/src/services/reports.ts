@@ -1,12 +1,11 @@
 import type { ContentReport, NewReport } from '@wayside/core';
 import type { Database } from '../db/database';
-import { isContentPublic } from '../db/moderation/content';
 import type { Queryable } from '../db/queryable';
 import { enqueueReportAlerts } from '../db/reportAlerts';
 import { findReport, insertReport } from '../db/reports';
 import { ApiError, createNotFoundError } from '../errors';
 import { createResourceOnce, type CreationResult } from './creations';
-import { applyAutomaticHiding, lockReportTarget } from './moderation/reportTargets';
+import { applyAutomaticHiding, isReportable, lockReportTarget } from './moderation/reportTargets';
 import { lockApprovedStand } from './standAccess';
 
 /** Returns the surviving id of the other stand of a `duplicate` report; null for other reasons. */
@@ -31,7 +30,7 @@ async function createReport(
 ): Promise<void> {
   const duplicateOfId = await lockOtherStand(db, report);
   const target = await lockReportTarget(db, report);
-  if (!(await isContentPublic(db, target))) {
+  if (!(await isReportable(db, target))) {
     throw createNotFoundError(report.targetType, report.targetId);
   }
   const isAlreadyMerged = duplicateOfId === target.id;

@@ -4,6 +4,7 @@ import {
   clearStandHidden,
   type ContentKey,
   type ContentState,
+  isContentPublic,
   setReviewStatus,
   setStandHidden,
 } from '../../db/moderation/content';
@@ -21,6 +22,12 @@ export async function lockReportTarget(
 ): Promise<ContentState> {
   const survivingStand = targetType === 'stand' ? await lockSurvivingStand(db, targetId) : null;
   return lockExistingContent(db, { type: targetType, id: survivingStand?.id ?? targetId });
+}
+
+/** A target that reports have hidden takes more: a queued `private` report must keep it hidden. */
+export async function isReportable(db: Queryable, target: ContentState): Promise<boolean> {
+  const isHeldByReports = target.isHeld && (await countOpenReports(db, target)).totalCount > 0;
+  return target.hiddenBy === 'reports' || isHeldByReports || isContentPublic(db, target);
 }
 
 /** Hides an approved stand, or holds an approved photo or update, that has enough open reports. */
