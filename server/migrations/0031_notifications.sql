@@ -4,7 +4,7 @@ ALTER TABLE stand_updates ADD COLUMN notifications_enqueued_at timestamptz(3);
 -- Who may be notified of an update at this moment.
 CREATE VIEW update_recipients AS
   SELECT stand_update.id AS update_id, follower.id AS user_id, stand.id AS stand_id,
-    stand.name AS stand_name, stand_update.text
+    stand.name AS stand_name, stand_update.text, stand_update.effective_at
   FROM stand_updates stand_update
   JOIN stands stand ON stand.id = stand_update.stand_id
   JOIN follows follow ON follow.stand_id = stand.id

@@ -231,6 +231,14 @@ describe('the content of the duplicate', () => {
       { name: 'Duck eggs' },
     ]);
   });
+
+  test('adds the category of a moved goods item to the target', async () => {
+    await createTestGoodsItem(duplicate, { name: 'Raw honey', category: 'honey' });
+
+    await mergeStands();
+
+    expect((await fetchStand(target)).categories).toContain('honey');
+  });
 });
 
 describe('an owner of the duplicate', () => {

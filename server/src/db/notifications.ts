@@ -14,6 +14,7 @@ interface NotificationContent {
   standId: string;
   standName: string;
   text: string;
+  writtenAt: string;
 }
 
 /** Enqueues one `deliver_notification` job for each recipient, at most once per update. */
@@ -43,7 +44,7 @@ export function findNotificationContent(
   { updateId, userId }: Delivery,
 ): Promise<NotificationContent | null> {
   return db.queryOptionalRow<NotificationContent>(
-    `SELECT stand_id AS "standId", stand_name AS "standName", text
+    `SELECT stand_id AS "standId", stand_name AS "standName", text, effective_at AS "writtenAt"
      FROM update_recipients WHERE update_id = $1 AND user_id = $2`,
     [updateId, userId],
   );

@@ -1,4 +1,4 @@
-import type { Category, OwnedStand, Page, StandDetail, StandPatch } from '@wayside/core';
+import type { OwnedStand, Page, StandDetail, StandPatch } from '@wayside/core';
 import { createPage, type PageRequest, type PageRow } from './pagination';
 import type { Queryable } from './queryable';
 import { formatOpenMinutes, formatSeasonDays } from './ranges';
@@ -71,14 +71,13 @@ export async function updateStandFields(
   );
 }
 
-export async function addStandCategory(
-  db: Queryable,
-  standId: string,
-  category: Category,
-): Promise<void> {
+/** Appends the categories of the stand's goods items that the stand lacks. */
+export async function addGoodsCategories(db: Queryable, standId: string): Promise<void> {
   await db.executeStatement(
-    `UPDATE stands SET categories = array_append(categories, $2)
-     WHERE id = $1 AND $2 <> ALL (categories)`,
-    [standId, category],
+    `UPDATE stands SET categories = categories || ARRAY(
+       SELECT DISTINCT category FROM goods_items WHERE stand_id = $1 AND category <> ALL (categories)
+     )
+     WHERE id = $1 AND NOT categories @> ARRAY(SELECT category FROM goods_items WHERE stand_id = $1)`,
+    [standId],
   );
 }

@@ -5,6 +5,7 @@ import {
   type NewGoodsItem,
 } from '@wayside/core';
 import type { Database } from '../db/database';
+import { recordFieldEdits } from '../db/fieldEdits';
 import {
   countGoodsItems,
   deleteGoodsItem,
@@ -15,7 +16,7 @@ import {
   updateGoodsItemFields,
   updateStockFlag,
 } from '../db/goodsItems';
-import { addStandCategory } from '../db/ownedStands';
+import { addGoodsCategories } from '../db/ownedStands';
 import type { Queryable } from '../db/queryable';
 import { ApiError, createNotFoundError } from '../errors';
 import { createResourceOnce, type CreationResult } from './creations';
@@ -70,7 +71,7 @@ export function addGoodsItem(
           );
         }
         await insertGoodsItem(db, edit, { ...item, id });
-        await addStandCategory(db, edit.standId, item.category);
+        await addGoodsCategories(db, edit.standId);
       },
     }),
   );
@@ -85,12 +86,14 @@ export function editGoodsItem(
   return database.runAsUser(context.userId, async (db) => {
     const edit = await beginItemEdit(db, context, key);
     assertTextAllowed([patch.name, patch.note]);
-    await updateGoodsItemFields(db, edit, await getGoodsItem(db, key.itemId), patch);
-    if (patch.inStock !== undefined) {
-      await updateStockFlag(db, edit, key.itemId, patch.inStock);
+    const { inStock, ...fields } = patch;
+    const changes = await recordFieldEdits(db, edit, key.itemId, fields);
+    await updateGoodsItemFields(db, edit, await getGoodsItem(db, key.itemId), changes);
+    if (inStock !== undefined) {
+      await updateStockFlag(db, edit, key.itemId, inStock);
     }
     if (patch.category !== undefined) {
-      await addStandCategory(db, edit.standId, patch.category);
+      await addGoodsCategories(db, edit.standId);
     }
     return getGoodsItem(db, key.itemId);
   });

@@ -1,7 +1,8 @@
 import type { StandDetail, StandPatch } from '@wayside/core';
 import type { Database } from '../db/database';
+import { recordFieldEdits } from '../db/fieldEdits';
 import { confirmStockFlags, type OwnerEdit } from '../db/goodsItems';
-import { advanceStandUpdatedAt, updateStandFields } from '../db/ownedStands';
+import { addGoodsCategories, advanceStandUpdatedAt, updateStandFields } from '../db/ownedStands';
 import type { Queryable } from '../db/queryable';
 import { getStandDetail, lockOwnedStand } from './standAccess';
 import { assertTextAllowed } from './textPolicy';
@@ -30,7 +31,9 @@ export function editStand(
   return database.runAsUser(context.userId, async (db) => {
     const edit = await beginOwnerEdit(db, context, standId);
     assertTextAllowed([patch.address, patch.otherGoods, patch.parkingNote, patch.accessNote]);
-    await updateStandFields(db, await getStandDetail(db, edit.standId), patch);
+    const changes = await recordFieldEdits(db, edit, edit.standId, patch);
+    await updateStandFields(db, await getStandDetail(db, edit.standId), changes);
+    await addGoodsCategories(db, edit.standId);
     return getStandDetail(db, edit.standId);
   });
 }

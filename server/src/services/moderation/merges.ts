@@ -13,6 +13,7 @@ import {
   resolveDuplicateReports,
   setStandMerged,
 } from '../../db/moderation/merges';
+import { addGoodsCategories } from '../../db/ownedStands';
 import type { Queryable } from '../../db/queryable';
 import { ApiError, createNotFoundError } from '../../errors';
 import { createAlreadyDecidedError, type ModerationContext, runDecision } from './decisions';
@@ -50,6 +51,7 @@ export function mergeStands(
     await movePlanStops(db, pair);
     await moveCheckIns(db, pair);
     await moveMissingGoodsItems(db, pair);
+    await addGoodsCategories(db, targetId);
     await moveUpdatesAndPhotos(db, pair);
     await movePendingClaims(db, pair);
     await convertOwnersToClaims(db, pair);
