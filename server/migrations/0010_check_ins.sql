@@ -19,13 +19,18 @@ RETURN ((value AT TIME ZONE 'UTC') + lng * interval '4 minutes')::date;
 -- this rule, because a merge brings two stands' check-ins together. check_in is the API's CheckIn,
 -- which omits the user.
 CREATE VIEW recent_check_ins AS
-  SELECT DISTINCT ON (stand_id, user_id, local_date) stand_id, effective_at, jsonb_build_object(
-    'isOpen', is_open, 'categories', check_ins.categories, 'createdAt', format_timestamp(effective_at)
-  ) AS check_in
+  SELECT DISTINCT ON (stand_id, user_id, local_date) stand_id, effective_at,
+  jsonb_strip_nulls(jsonb_build_object(
+    'isOpen', is_open, 'categories', check_ins.categories, 'createdAt', format_timestamp(effective_at),
+    'isRepeated', nullif(NOT is_open AND row_number() OVER newest_first > 1, false)
+  )) AS check_in
   FROM check_ins
   JOIN stands ON stands.id = stand_id
   CROSS JOIN LATERAL estimate_local_date(effective_at, stands.lng) AS local_date
   WHERE effective_at > now() - interval '14 days'
+  WINDOW newest_first AS (
+    PARTITION BY stand_id, user_id, is_open ORDER BY effective_at DESC, check_ins.created_at DESC
+  )
   ORDER BY stand_id, user_id, local_date, effective_at DESC, check_ins.created_at DESC;
 GRANT SELECT ON recent_check_ins TO wayside_app;
 

@@ -16,6 +16,7 @@ export interface PlanStop {
 export interface Plan {
   /** `<userId>:<date>`. */
   id: string;
+  userId: string;
   date: string;
   stops: PlanStop[];
   totalMeters: number;

@@ -26,6 +26,8 @@ export interface CheckIn {
   isOpen: boolean;
   categories: Category[];
   createdAt: string;
+  /** Set when the visitor found the stand closed again later, so that they are counted once. */
+  isRepeated?: true;
 }
 
 export interface StandSummary extends Coordinates, StandSchedule {
@@ -56,7 +58,7 @@ export interface StandDetail extends StandSummary, CheckState {
   goods: GoodsItem[];
   /** Gallery photos, newest first, including the caller's own pending ones. */
   photos: Photo[];
-  /** The last 5 updates, newest first, including the caller's own pending ones. */
+  /** The last 5 updates, newest first, including the caller's own pending and rejected ones. */
   updates: StandUpdate[];
   /** Newest first. */
   recentCheckIns: CheckIn[];

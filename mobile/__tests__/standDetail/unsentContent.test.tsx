@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { readQueueEntries, writeQueueEntries } from '../../src/offline/queueStorage';
-import { buildPhoto, buildUser } from '../support/builders';
+import { buildPhoto, buildUpdate, buildUser } from '../support/builders';
 import { createFakeAdapters } from '../support/fakeAdapters';
 import { createFakeApi, withholdResponse } from '../support/fakeApi';
 import { setOnline } from '../support/renderScreen';
@@ -36,6 +36,14 @@ test('marks a photo that is being checked as pending', async () => {
   await renderStand({ photos: [photo] }, { user: buildUser() });
 
   expect(screen.getByText('Pending checks')).toBeOnTheScreen();
+});
+
+test('shows the author why an update was rejected', async () => {
+  const update = buildUpdate({ status: 'rejected', checkReason: 'This is spam.', isAuthor: true });
+
+  await renderStand({ updates: [update] }, { user: buildUser() });
+
+  expect(screen.getByText('Not accepted. This is spam.')).toBeOnTheScreen();
 });
 
 test('loads a pending photo with the user’s token', async () => {

@@ -42,7 +42,8 @@ function isFirstWithObservation(checkIn: CheckIn, index: number, checkIns: Check
  */
 export function summarizeCheckIns(checkIns: CheckIn[], now: Date): CheckInLine[] {
   const closedCount = checkIns.filter(
-    ({ isOpen, createdAt }) => !isOpen && differenceInDays(now, createdAt) < DAYS_PER_WEEK,
+    ({ isOpen, isRepeated, createdAt }) =>
+      !isOpen && !isRepeated && differenceInDays(now, createdAt) < DAYS_PER_WEEK,
   ).length;
   return checkIns
     .filter((checkIn) => isRecentCheckIn(checkIn, now))

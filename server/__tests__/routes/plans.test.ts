@@ -55,6 +55,7 @@ describe('GET /plans/:date', () => {
   test('returns an empty plan for a date without one', async () => {
     expect(await getPlan()).toEqual({
       id: `${user.id}:${TODAY}`,
+      userId: user.id,
       date: TODAY,
       stops: [],
       totalMeters: 0,

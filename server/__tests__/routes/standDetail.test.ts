@@ -91,6 +91,30 @@ describe('GET /stands/:id', () => {
     expect(response.body.updates).toMatchObject([{ id: update.id, photoId: null, photo: null }]);
   });
 
+  test('returns a rejected update with its reason to its author', async () => {
+    const { stand, owner } = await createOwnedStand();
+    const rejection = { status: 'rejected', checkReason: 'This is spam.' };
+    await createTestUpdate(stand, owner, rejection);
+
+    const response = await requestAs(owner).get(`/stands/${stand.id}`);
+
+    expect(response.body.updates).toMatchObject([rejection]);
+  });
+
+  test('marks the earlier of one visitor’s two closed check-ins as repeated', async () => {
+    const stand = await createTestStand();
+    const visitor = await createTestUser();
+    await createTestCheckIn(stand, visitor, { isOpen: false });
+    await createTestCheckIn(stand, visitor, { isOpen: false, effectiveAt: subDays(new Date(), 2) });
+
+    const response = await requestAsGuest().get(`/stands/${stand.id}`);
+
+    expect(response.body.recentCheckIns.map(({ isRepeated }) => isRepeated)).toEqual([
+      undefined,
+      true,
+    ]);
+  });
+
   test('omits a check-in older than 14 days', async () => {
     const stand = await createTestStand();
     await createTestCheckIn(stand, await createTestUser(), {

@@ -41,8 +41,7 @@ export const STAND_DETAIL_JSON = `stand.summary::jsonb || jsonb_build_object(
   'updates', ARRAY(
     SELECT ${STAND_UPDATE_JSON} FROM stand_updates stand_update
     WHERE stand_update.stand_id = stand.id
-      AND (stand_update.status = 'approved'
-        OR (stand_update.status = 'pending' AND stand_update.author_id = get_current_user_id()))
+      AND (stand_update.status = 'approved' OR stand_update.author_id = get_current_user_id())
       AND stand_update.author_id NOT IN (SELECT blocked_user_id FROM blocks)
     ORDER BY stand_update.effective_at DESC LIMIT ${MAX_RECENT_UPDATES}
   ),

@@ -89,7 +89,8 @@ function getHoursFilter({
 
 /** Without `localTime`, seasons are compared with the current date in UTC. */
 export function parseStandSearch(query: object): StandSearch {
-  const parameters = parseInput(searchSchema, query);
+  const nonEmptyEntries = Object.entries(query).filter(([, value]) => value !== '');
+  const parameters = parseInput(searchSchema, Object.fromEntries(nonEmptyEntries));
   return {
     bounds: parameters.bbox ?? WORLD_BOUNDS,
     categories: parameters.goods ?? [],

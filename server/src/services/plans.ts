@@ -37,6 +37,7 @@ function buildPlan(userId: string, { date, stops }: PlanRow): Plan {
   const { totalMeters, totalSeconds } = calculateRouteTotals(listedStands);
   return {
     id: `${userId}:${date}`,
+    userId,
     date,
     stops: stops.map((stop, order) => ({ ...stop, order })),
     totalMeters,

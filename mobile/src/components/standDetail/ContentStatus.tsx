@@ -9,6 +9,7 @@ import { createStylesHook } from '../../styles/themedStyles';
 import type { StandContent } from '../../utils/standDetail/standPhotos';
 import { Button } from '../common/Button';
 import { IconText } from '../common/IconText';
+import { Notice } from '../common/Notice';
 import { Tag } from '../common/Tag';
 
 function DraftStatus({ entry }: { entry: QueueEntry }): ReactNode {
@@ -34,8 +35,13 @@ export function ContentStatus({ content }: { content: StandContent }): ReactNode
   if (unsentEntry) {
     return <Tag label="Waiting to send" icon="cloud-upload-outline" color="warning" />;
   }
-  const label = content.heldAt === null ? 'Pending checks' : 'Pending a moderator’s review';
-  return <Tag label={label} icon="clock-outline" color="warning" />;
+  if (content.status === 'rejected') {
+    return <Notice tone="danger" text={`Not accepted. ${content.checkReason ?? ''}`} />;
+  }
+  if (content.checkReason !== null) {
+    return <Notice tone="warning" icon="clock-outline" text={`Pending. ${content.checkReason}`} />;
+  }
+  return <Tag label="Pending checks" icon="clock-outline" color="warning" />;
 }
 
 const useStyles = createStylesHook((colors) => ({

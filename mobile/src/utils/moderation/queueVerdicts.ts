@@ -27,10 +27,7 @@ export function buildHeldItemVerdicts({ id, itemType, stand, duplicateOf }: Held
     rejection: {
       request: { collection, id, verb: 'reject' },
       label: 'Reject',
-      consequence:
-        itemType === 'update'
-          ? 'Removes it for good.'
-          : 'Removes it for good. The author sees your reason.',
+      consequence: 'Removes it for good. The author sees your reason.',
       successMessage: `${subject} rejected`,
       tone: 'danger',
       reasonPrompt: { title: `Reject ${itemType}`, subject, presets: PRESET_REASONS[itemType] },

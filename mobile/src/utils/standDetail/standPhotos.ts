@@ -5,7 +5,7 @@ import type { PhotoUpload, QueueEntry } from '../../offline/writes';
 /** The fields that a photo and an update share. */
 export type StandContent = Pick<
   Photo,
-  'id' | 'status' | 'heldAt' | 'authorName' | 'isAuthor' | 'createdAt'
+  'id' | 'status' | 'heldAt' | 'checkReason' | 'authorName' | 'isAuthor' | 'createdAt'
 >;
 
 /** A queued or draft photo, whose file is in `FileStorage`. */
@@ -30,6 +30,7 @@ function getUnsentPhotos(
       fileName: write.fileName,
       status: 'pending',
       heldAt: null,
+      checkReason: null,
       authorName: null,
       isAuthor: true,
       createdAt: queuedAt,
