@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { ReportReason } from '@wayside/core';
 import { expect, test } from './support/fixtures';
+import { restartOffline, waitForStoredText } from './support/offline';
 import { closeStand, openStand, showStandList } from './support/standDetail';
 
 async function submitReport(page: Page, reason: ReportReason) {
@@ -30,7 +31,7 @@ test('three users’ unsafe reports hide a stand from Explore', async ({
   await expect(list.getByText('No stands here yet — add one.')).toBeVisible();
 });
 
-test('a report on a cached stand is queued offline and sent after reconnecting', async ({
+test('after an offline start, a report on a cached stand is queued and sent on reconnect', async ({
   api,
   builders,
   emptyPosition,
@@ -39,8 +40,9 @@ test('a report on a cached stand is queued offline and sent after reconnecting',
   const stand = await builders.createStand();
   const user = await api.createUser();
   const page = await openApp({ position: emptyPosition, user });
-  await expect(await showStandList(page)).toContainText(stand.name);
-  await page.context().setOffline(true);
+  await waitForStoredText(page, stand.name);
+  await restartOffline(page);
+  await expect(page.getByTestId('sync-banner')).toContainText('Offline');
 
   await openStand(page, stand.name);
   await submitReport(page, 'incorrect');
