@@ -1,6 +1,11 @@
-import type { FeedItem, Page, StandUpdate } from '@wayside/core';
-import { createPage, MAX_CURSOR, type PageRequest } from './pagination';
-import { STAND_UPDATE_JSON } from './projections';
+import {
+  createSerializedPage,
+  MAX_CURSOR,
+  type PageRequest,
+  type PageRow,
+  type SerializedPage,
+} from './pagination';
+import { buildExtendedJsonText, STAND_UPDATE_JSON } from './projections';
 import type { Queryable } from './queryable';
 
 // Scanning this many index entries costs about as much as one index lookup.
@@ -29,6 +34,10 @@ function buildPageSql(keysSql: string): string {
     ${NEWEST_FIRST} LIMIT $1`;
 }
 
+const FEED_ITEM_FIELDS = `
+  'standName', page.stand_name,
+  'publishedAt', format_timestamp(page.published_at)`;
+
 // With many follows, the scan usually fills the page. The lookups run only when it does not.
 const FEED_PAGE_SQL = `
   WITH scanned AS (${buildPageSql(SCANNED_KEYS)}), page AS (
@@ -36,24 +45,16 @@ const FEED_PAGE_SQL = `
     UNION ALL
     SELECT * FROM (${buildPageSql(LOOKED_UP_KEYS)}) looked_up WHERE (SELECT count(*) FROM scanned) < $1
   )
-  SELECT ${STAND_UPDATE_JSON} AS update, page.stand_name AS "standName",
-    format_timestamp(page.published_at) AS "publishedAt"
+  SELECT ${buildExtendedJsonText(STAND_UPDATE_JSON, FEED_ITEM_FIELDS)} AS item,
+    json_build_array(format_timestamp(page.published_at), page.id) AS cursor
   FROM page JOIN stand_updates stand_update ON stand_update.id = page.id
   ORDER BY page.published_at DESC, page.id DESC`;
 
-interface FeedRow extends Pick<FeedItem, 'standName' | 'publishedAt'> {
-  update: StandUpdate;
-}
-
-/** Returns the public updates of the stands that the current user follows, newest first. */
+/** Lists `FeedItem`: the public updates of the stands that the current user follows, newest first. */
 export async function findFeedPage(
   db: Queryable,
   { limit, cursor = MAX_CURSOR }: PageRequest,
-): Promise<Page<FeedItem>> {
-  const rows = await db.queryRows<FeedRow>(FEED_PAGE_SQL, [limit + 1, ...cursor]);
-  const pageRows = rows.map(({ update, standName, publishedAt }) => ({
-    item: Object.assign(update, { standName, publishedAt }),
-    cursor: [publishedAt, update.id],
-  }));
-  return createPage(pageRows, limit);
+): Promise<SerializedPage> {
+  const rows = await db.queryRows<PageRow<string>>(FEED_PAGE_SQL, [limit + 1, ...cursor]);
+  return createSerializedPage(rows, limit);
 }

@@ -1,5 +1,13 @@
 // SQL expressions that build the API's JSON types. Each reads the table alias named in its comment.
 
+/**
+ * Returns SQL for the text of the JSON object `objectSql` with the `json_build_object` arguments
+ * `fields` added. Joining texts is faster than converting to jsonb and back.
+ */
+export function buildExtendedJsonText(objectSql: string, fields: string): string {
+  return `(left(json_build_object(${fields})::text, -1) || ',' || right(${objectSql}::text, -1))`;
+}
+
 /** `GoodsItem` from `goods_items item`. */
 export const GOODS_ITEM_JSON = 'item.summary';
 

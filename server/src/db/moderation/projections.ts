@@ -1,5 +1,5 @@
 // SQL expressions that build the moderators' JSON types. They need the privileged role.
-import { PHOTO_JSON, STAND_UPDATE_JSON } from '../projections';
+import { buildExtendedJsonText, PHOTO_JSON, STAND_UPDATE_JSON } from '../projections';
 
 /** The `json_build_object` arguments of `ModerationUser`, from `users`. */
 export const MODERATION_USER_FIELDS = `
@@ -21,11 +21,8 @@ const MODERATION_STAND_FIELDS = `
     WHERE stand_id = stand.id ORDER BY stand_owners.created_at
   )`;
 
-// Joins the two objects as text, which avoids a conversion to jsonb and back for each row.
 function extendStandSummary(fields: string): string {
-  return `(
-    left(json_build_object(${fields})::text, -1) || ',' || right(stand.summary::text, -1)
-  )::json`;
+  return `${buildExtendedJsonText('stand.summary', fields)}::json`;
 }
 
 /** `ModerationStand` from `stands stand`. */

@@ -60,7 +60,7 @@ export async function listHeldItems(
        json_build_array(format_timestamp(held.held_at), held.id) AS cursor
      FROM (
        SELECT * FROM ${ALL_CONTENT} WHERE ${IS_HELD} AND (held_at, id) > ($1, $2)
-       ORDER BY held_at, id LIMIT (SELECT $3::integer)
+       ORDER BY held_at, id LIMIT $3
      ) held
      JOIN stands stand ON stand.id = held.stand_id
      ORDER BY held.held_at, held.id`,
@@ -86,7 +86,7 @@ export async function listPendingClaims(
        )::text AS item,
        json_build_array(format_timestamp(created_at), id) AS cursor
      FROM claims claim WHERE status = 'pending' AND (created_at, id) > ($1, $2)
-     ORDER BY created_at, id LIMIT (SELECT $3::integer)`,
+     ORDER BY created_at, id LIMIT $3`,
     [...cursor, limit + 1],
   );
   return createSerializedPage(rows, limit);
@@ -112,7 +112,7 @@ export async function listOpenReports(
        json_build_array(report.priority, format_timestamp(report.created_at), report.id) AS cursor
      FROM (
        SELECT * FROM reports WHERE status = 'open' AND (priority, created_at, id) > ($1, $2, $3)
-       ORDER BY priority, created_at, id LIMIT (SELECT $4::integer)
+       ORDER BY priority, created_at, id LIMIT $4
      ) report
      JOIN stands stand ON stand.id = report.stand_id
      ORDER BY report.priority, report.created_at, report.id`,
@@ -130,7 +130,7 @@ export async function listHiddenStands(
     `SELECT ${HIDDEN_STAND_JSON}::text AS item,
        json_build_array(format_timestamp(hidden_at), id) AS cursor
      FROM stands stand WHERE status = 'hidden' AND (hidden_at, id) < ($1, $2)
-     ORDER BY hidden_at DESC, id DESC LIMIT (SELECT $3::integer)`,
+     ORDER BY hidden_at DESC, id DESC LIMIT $3`,
     [...cursor, limit + 1],
   );
   return createSerializedPage(rows, limit);
@@ -148,7 +148,7 @@ export async function listSuspendedUsers(
        )::text AS item,
        json_build_array(format_timestamp(suspended_at), id) AS cursor
      FROM users WHERE suspended_at IS NOT NULL AND (suspended_at, id) < ($1, $2)
-     ORDER BY suspended_at DESC, id DESC LIMIT (SELECT $3::integer)`,
+     ORDER BY suspended_at DESC, id DESC LIMIT $3`,
     [...cursor, limit + 1],
   );
   return createSerializedPage(rows, limit);
