@@ -13,7 +13,7 @@ const VERMONT = [-74, 42, -71, 46];
 const ALEUTIANS = [170, 50, -160, 56];
 
 describe('wrapLongitude', () => {
-  it.each([
+  test.each([
     [-72, -72],
     [180, 180],
     [190, -170],
@@ -25,31 +25,31 @@ describe('wrapLongitude', () => {
 });
 
 describe('getBoundsSpan', () => {
-  it('returns the height and width', () => {
+  test('returns the height and width', () => {
     expect(getBoundsSpan(VERMONT)).toEqual({ latSpan: 4, lngSpan: 3 });
   });
 
-  it('measures across the antimeridian', () => {
+  test('measures across the antimeridian', () => {
     expect(getBoundsSpan(ALEUTIANS).lngSpan).toBe(30);
   });
 });
 
 describe('getBoundsCenter', () => {
-  it('wraps the center of an area that crosses the antimeridian', () => {
+  test('wraps the center of an area that crosses the antimeridian', () => {
     expect(getBoundsCenter(ALEUTIANS)).toEqual({ lat: 53, lng: -175 });
   });
 });
 
 describe('createBounds', () => {
-  it('wraps at the antimeridian', () => {
+  test('wraps at the antimeridian', () => {
     expect(createBounds({ lat: 53, lng: -175 }, { latSpan: 6, lngSpan: 30 })).toEqual(ALEUTIANS);
   });
 
-  it('clamps at the pole', () => {
+  test('clamps at the pole', () => {
     expect(createBounds({ lat: 85, lng: 0 }, { latSpan: 20, lngSpan: 2 })).toEqual([-1, 75, 1, 90]);
   });
 
-  it('covers every longitude when the span is 360 degrees or more', () => {
+  test('covers every longitude when the span is 360 degrees or more', () => {
     expect(createBounds({ lat: 0, lng: -72 }, { latSpan: 2, lngSpan: 400 })).toEqual([
       -180, -1, 180, 1,
     ]);
@@ -57,7 +57,7 @@ describe('createBounds', () => {
 });
 
 describe('createBoundsAround', () => {
-  it('puts the edges at the radius from the center', () => {
+  test('puts the edges at the radius from the center', () => {
     const center = { lat: 60, lng: -135 };
 
     const [west, , , north] = createBoundsAround(center, 50);
@@ -68,11 +68,11 @@ describe('createBoundsAround', () => {
 });
 
 describe('splitAtAntimeridian', () => {
-  it('keeps an area that does not cross it', () => {
+  test('keeps an area that does not cross it', () => {
     expect(splitAtAntimeridian(VERMONT)).toEqual([VERMONT]);
   });
 
-  it('splits an area that crosses it', () => {
+  test('splits an area that crosses it', () => {
     expect(splitAtAntimeridian(ALEUTIANS)).toEqual([
       [170, 50, 180, 56],
       [-180, 50, -160, 56],
@@ -81,15 +81,15 @@ describe('splitAtAntimeridian', () => {
 });
 
 describe('isInBounds', () => {
-  it('includes a corner', () => {
+  test('includes a corner', () => {
     expect(isInBounds({ lat: 46, lng: -71 }, VERMONT)).toBe(true);
   });
 
-  it('excludes a point to the north', () => {
+  test('excludes a point to the north', () => {
     expect(isInBounds({ lat: 46.1, lng: -72 }, VERMONT)).toBe(false);
   });
 
-  it.each([
+  test.each([
     [175, true],
     [-170, true],
     [0, false],

@@ -1,7 +1,7 @@
 import { calculateDistanceMeters } from '../../src';
 
 describe('calculateDistanceMeters', () => {
-  it.each([
+  test.each([
     ['equal points', { lat: 44, lng: -72 }, { lat: 44, lng: -72 }, 0],
     ['a degree of latitude', { lat: 44, lng: -72 }, { lat: 45, lng: -72 }, 111_195],
     ['a degree of longitude at 60° north', { lat: 60, lng: 0 }, { lat: 60, lng: 1 }, 55_597],

@@ -10,7 +10,7 @@ function buildStand(updatedLocalTime, lastUpdateLocalTime = null) {
 }
 
 describe('getFreshness', () => {
-  it.each([
+  test.each([
     ['2027-07-31T00:00', 'updated today'],
     ['2027-07-30T23:59', 'updated 1 day ago'],
     ['2027-07-01T00:00', 'updated 30 days ago'],
@@ -18,21 +18,21 @@ describe('getFreshness', () => {
     expect(getFreshness(buildStand(localTime), NOW)).toEqual({ label, isStale: false });
   });
 
-  it('is stale after 30 calendar days', () => {
+  test('is stale after 30 calendar days', () => {
     expect(getFreshness(buildStand('2027-06-30T23:59'), NOW)).toEqual({
       label: 'may be out of date',
       isStale: true,
     });
   });
 
-  it.each([
+  test.each([
     ['updatedAt', buildStand('2027-07-29T12:00', '2027-01-01T12:00')],
     ['lastUpdateAt', buildStand('2027-01-01T12:00', '2027-07-29T12:00')],
   ])('counts from %s when it is the later time', (_field, stand) => {
     expect(getFreshness(stand, NOW).label).toBe('updated 2 days ago');
   });
 
-  it('treats a time after the device’s clock as today', () => {
+  test('treats a time after the device’s clock as today', () => {
     expect(getFreshness(buildStand('2027-08-02T12:00'), NOW).label).toBe('updated today');
   });
 });

@@ -3,27 +3,27 @@ import { formatLocalDate, formatLocalTime, getMinuteOfWeek, parseLocalTime } fro
 import { PROPERTY_OPTIONS, weekTimeArbitrary } from '../support/properties';
 
 describe('formatLocalDate', () => {
-  it('formats the local calendar date', () => {
+  test('formats the local calendar date', () => {
     expect(formatLocalDate(new Date(2027, 0, 5, 23, 59))).toBe('2027-01-05');
   });
 });
 
 describe('formatLocalTime', () => {
-  it('formats the local 24-hour clock without seconds', () => {
+  test('formats the local 24-hour clock without seconds', () => {
     expect(formatLocalTime(new Date(2027, 5, 5, 15, 4, 59))).toBe('2027-06-05T15:04');
   });
 });
 
 describe('parseLocalTime', () => {
-  it('returns the minute of the week and the day of the year', () => {
+  test('returns the minute of the week and the day of the year', () => {
     expect(parseLocalTime('2027-01-03T10:30')).toEqual({ minuteOfWeek: 630, dayOfYear: 2 });
   });
 
-  it('keeps a time that daylight saving skips in North America', () => {
+  test('keeps a time that daylight saving skips in North America', () => {
     expect(parseLocalTime('2027-03-14T02:30').minuteOfWeek).toBe(150);
   });
 
-  it('returns the device’s minute of the week for any formatted time', () => {
+  test('returns the device’s minute of the week for any formatted time', () => {
     const property = fc.property(weekTimeArbitrary, (date) => {
       expect(parseLocalTime(formatLocalTime(date)).minuteOfWeek).toBe(getMinuteOfWeek(date));
     });

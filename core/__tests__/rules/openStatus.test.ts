@@ -27,32 +27,32 @@ function isInAnyInterval(hours, date) {
 }
 
 describe('getOpenStatus', () => {
-  it('is unknown without hours', () => {
+  test('is unknown without hours', () => {
     expect(getOpenStatus(buildSchedule({ hours: null }), SATURDAY_NOON)).toEqual({
       state: 'unknown',
     });
   });
 
-  it('is out of season during opening hours outside the season', () => {
+  test('is out of season during opening hours outside the season', () => {
     const schedule = buildSchedule({ seasonStart: '2027-07-01', seasonEnd: '2027-09-30' });
 
     expect(getOpenStatus(schedule, SATURDAY_NOON)).toEqual({ state: 'out_of_season' });
   });
 
-  it('returns the closing time while open', () => {
+  test('returns the closing time while open', () => {
     expect(getOpenStatus(buildSchedule(), SATURDAY_NOON)).toEqual({
       state: 'open',
       closesAt: new Date('2027-06-05T17:00'),
     });
   });
 
-  it('returns a closing time in the next week when Saturday continues into Sunday', () => {
+  test('returns a closing time in the next week when Saturday continues into Sunday', () => {
     const schedule = buildSchedule({ hours: { 6: ALL_DAY, 0: ALL_DAY } });
 
     expect(getOpenStatus(schedule, SATURDAY_NOON).closesAt).toEqual(new Date('2027-06-07T00:00'));
   });
 
-  it.each(['2027-06-05T23:59', '2027-06-06T00:00'])(
+  test.each(['2027-06-05T23:59', '2027-06-06T00:00'])(
     'has no closing time at %s when always open',
     (localTime) => {
       const hours = Object.fromEntries(WEEKDAYS.map((weekday) => [weekday, ALL_DAY]));
@@ -64,27 +64,27 @@ describe('getOpenStatus', () => {
     },
   );
 
-  it('returns next week’s opening time after the last closing of the week', () => {
+  test('returns next week’s opening time after the last closing of the week', () => {
     expect(getOpenStatus(buildSchedule(), SATURDAY_EVENING)).toEqual({
       state: 'closed',
       opensAt: new Date('2027-06-12T09:00'),
     });
   });
 
-  it('has no opening time when the season ends first', () => {
+  test('has no opening time when the season ends first', () => {
     const schedule = buildSchedule({ seasonStart: '2027-05-01', seasonEnd: '2027-06-10' });
 
     expect(getOpenStatus(schedule, SATURDAY_EVENING)).toEqual({ state: 'closed', opensAt: null });
   });
 
-  it('has no opening time when every day is closed', () => {
+  test('has no opening time when every day is closed', () => {
     expect(getOpenStatus(buildSchedule({ hours: {} }), SATURDAY_NOON)).toEqual({
       state: 'closed',
       opensAt: null,
     });
   });
 
-  it('returns a time at which the state changes for any hours', () => {
+  test('returns a time at which the state changes for any hours', () => {
     const property = fc.property(hoursArbitrary, weekTimeArbitrary, (hours, date) => {
       const { state, closesAt, opensAt } = getOpenStatus(buildSchedule({ hours }), date);
       const changesAt = closesAt ?? opensAt;
@@ -98,19 +98,19 @@ describe('getOpenStatus', () => {
 });
 
 describe('isStandOpen', () => {
-  it('includes the opening time', () => {
+  test('includes the opening time', () => {
     expect(isStandOpen(buildSchedule(), new Date('2027-06-05T09:00'))).toBe(true);
   });
 
-  it('excludes the closing time', () => {
+  test('excludes the closing time', () => {
     expect(isStandOpen(buildSchedule(), new Date('2027-06-05T17:00'))).toBe(false);
   });
 
-  it('returns false when the hours are unknown', () => {
+  test('returns false when the hours are unknown', () => {
     expect(isStandOpen(buildSchedule({ hours: null }), SATURDAY_NOON)).toBe(false);
   });
 
-  it('equals a direct comparison with the intervals for any hours', () => {
+  test('equals a direct comparison with the intervals for any hours', () => {
     const property = fc.property(hoursArbitrary, weekTimeArbitrary, (hours, date) => {
       expect(isStandOpen(buildSchedule({ hours }), date)).toBe(isInAnyInterval(hours, date));
     });

@@ -1,7 +1,7 @@
 import { findContainingRange, mergeRanges } from '../../src';
 
 describe('mergeRanges', () => {
-  it('sorts disjoint ranges', () => {
+  test('sorts disjoint ranges', () => {
     expect(
       mergeRanges([
         [5, 6],
@@ -13,7 +13,7 @@ describe('mergeRanges', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['overlaps', [3, 8], [1, 8]],
     ['touches', [5, 8], [1, 8]],
     ['lies inside', [2, 3], [1, 5]],
@@ -21,7 +21,7 @@ describe('mergeRanges', () => {
     expect(mergeRanges([[1, 5], range])).toEqual([expected]);
   });
 
-  it('does not modify its input', () => {
+  test('does not modify its input', () => {
     const range = [1, 5];
 
     mergeRanges([range, [3, 8]]);
@@ -31,11 +31,11 @@ describe('mergeRanges', () => {
 });
 
 describe('findContainingRange', () => {
-  it('includes the start', () => {
+  test('includes the start', () => {
     expect(findContainingRange([[1, 5]], 1)).toEqual([1, 5]);
   });
 
-  it('excludes the end', () => {
+  test('excludes the end', () => {
     expect(findContainingRange([[1, 5]], 5)).toBeUndefined();
   });
 });

@@ -30,37 +30,37 @@ function optimizeByBruteForce([firstStop, ...laterStops]) {
 }
 
 describe('optimizeStopOrder', () => {
-  it.each([0, 1, 2])('returns %i stops unchanged', (stopCount) => {
+  test.each([0, 1, 2])('returns %i stops unchanged', (stopCount) => {
     const stops = buildStopsOnMeridian([5, 1].slice(0, stopCount));
 
     expect(optimizeStopOrder(stops)).toEqual(stops);
   });
 
-  it('keeps the first stop first when another start would be shorter', () => {
+  test('keeps the first stop first when another start would be shorter', () => {
     expect(optimizeStopOrder(buildStopsOnMeridian([1, 9, 0]))).toEqual(
       buildStopsOnMeridian([1, 0, 9]),
     );
   });
 
-  it('does not visit the nearest stop first when that lengthens the route', () => {
+  test('does not visit the nearest stop first when that lengthens the route', () => {
     expect(optimizeStopOrder(buildStopsOnMeridian([0, 1, 3, 10, -2]))).toEqual(
       buildStopsOnMeridian([0, -2, 1, 3, 10]),
     );
   });
 
-  it.each([[[0, 1, -1]], [[0, -1, 1]]])('keeps the order %j on a tie', (offsets) => {
+  test.each([[[0, 1, -1]], [[0, -1, 1]]])('keeps the order %j on a tie', (offsets) => {
     const stops = buildStopsOnMeridian(offsets);
 
     expect(optimizeStopOrder(stops)).toEqual(stops);
   });
 
-  it('orders 15 stops', () => {
+  test('orders 15 stops', () => {
     const stops = buildStopsOnMeridian([0, 9, 3, 14, 7, 1, 12, 5, 10, 2, 13, 6, 11, 4, 8]);
 
     expect(optimizeStopOrder(stops)).toEqual(stops.toSorted((a, b) => a.offset - b.offset));
   });
 
-  it('does not modify its input', () => {
+  test('does not modify its input', () => {
     const stops = buildStopsOnMeridian([0, 2, 1]);
 
     optimizeStopOrder(stops);
@@ -68,7 +68,7 @@ describe('optimizeStopOrder', () => {
     expect(stops).toEqual(buildStopsOnMeridian([0, 2, 1]));
   });
 
-  it('equals brute force for up to 8 stops', () => {
+  test('equals brute force for up to 8 stops', () => {
     const property = fc.property(stopsArbitrary, (stops) => {
       expect(optimizeStopOrder(stops)).toEqual(optimizeByBruteForce(stops));
     });

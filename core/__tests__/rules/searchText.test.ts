@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '../../src';
 
 describe('normalizeSearchText', () => {
-  it.each([
+  test.each([
     ['case', 'PEACHAM', 'peacham'],
     ['accents', 'Érablière', 'erabliere'],
     ['ligatures', 'Œufs', 'oeufs'],
@@ -11,15 +11,15 @@ describe('normalizeSearchText', () => {
     expect(normalizeSearchText(text)).toBe(expected);
   });
 
-  it.each(["'", '’', 'ʻ', '`', '´'])('removes the apostrophe %s', (apostrophe) => {
+  test.each(["'", '’', 'ʻ', '`', '´'])('removes the apostrophe %s', (apostrophe) => {
     expect(normalizeSearchText(`O${apostrophe}Brien`)).toBe('obrien');
   });
 
-  it('keeps digits and letters of other scripts', () => {
+  test('keeps digits and letters of other scripts', () => {
     expect(normalizeSearchText('農場 12')).toBe('農場 12');
   });
 
-  it('returns an empty string for only symbols', () => {
+  test('returns an empty string for only symbols', () => {
     expect(normalizeSearchText('%_ 🌽')).toBe('');
   });
 });

@@ -5,25 +5,25 @@ import { getErrors, getInvalidPaths } from '../support/schemas';
 const EMAIL = 'ann@example.com';
 
 describe('emailSchema', () => {
-  it('trims the address and converts it to lowercase', () => {
+  test('trims the address and converts it to lowercase', () => {
     expect(v.parse(emailSchema, ' Ann@Example.COM ')).toBe(EMAIL);
   });
 
-  it.each(["o'brien@example.com", 'ann+eggs@mail.example.com'])('accepts %s', (email) => {
+  test.each(["o'brien@example.com", 'ann+eggs@mail.example.com'])('accepts %s', (email) => {
     expect(v.is(emailSchema, email)).toBe(true);
   });
 
-  it.each(['ann', 'ann@example', 'ann@example.com, bo@example.com'])('rejects %s', (email) => {
+  test.each(['ann', 'ann@example', 'ann@example.com, bo@example.com'])('rejects %s', (email) => {
     expect(v.is(emailSchema, email)).toBe(false);
   });
 });
 
 describe('codeVerificationSchema', () => {
-  it.each(['012 345', '012-345'])('removes the separator from %p', (code) => {
+  test.each(['012 345', '012-345'])('removes the separator from %p', (code) => {
     expect(v.parse(codeVerificationSchema, { email: EMAIL, code }).code).toBe('012345');
   });
 
-  it.each(['12345', '1234567', '12345a'])('rejects the code %p', (code) => {
+  test.each(['12345', '1234567', '12345a'])('rejects the code %p', (code) => {
     expect(getErrors(codeVerificationSchema, { email: EMAIL, code })).toEqual({
       code: 'Enter the 6-digit code.',
     });
@@ -31,13 +31,13 @@ describe('codeVerificationSchema', () => {
 });
 
 describe('userPatchSchema', () => {
-  it('adds no omitted field', () => {
+  test('adds no omitted field', () => {
     expect(v.parse(userPatchSchema, { notifyUpdates: true })).toStrictEqual({
       notifyUpdates: true,
     });
   });
 
-  it.each([
+  test.each([
     ['role', 'moderator'],
     ['displayName', 'A'],
   ])('rejects %s: %p', (field, value) => {

@@ -3,7 +3,7 @@ import { newBlockSchema, newPhotoSchema, newStandUpdateSchema } from '../../src'
 import { createId, getInvalidPaths } from '../support/schemas';
 
 describe('newStandUpdateSchema', () => {
-  it.each([
+  test.each([
     [0, false],
     [500, true],
     [501, false],
@@ -13,7 +13,7 @@ describe('newStandUpdateSchema', () => {
 });
 
 describe('newPhotoSchema', () => {
-  it.each([
+  test.each([
     [140, true],
     [141, false],
   ])('validates a caption of %i characters as %p', (length, expected) => {
@@ -22,7 +22,7 @@ describe('newPhotoSchema', () => {
     );
   });
 
-  it('rejects a photo for both an update and a claim', () => {
+  test('rejects a photo for both an update and a claim', () => {
     const photo = { standId: createId(1), updateId: createId(2), claimId: createId(3) };
 
     expect(getInvalidPaths(newPhotoSchema, photo)).toEqual(['claimId']);
@@ -30,7 +30,7 @@ describe('newPhotoSchema', () => {
 });
 
 describe('newBlockSchema', () => {
-  it('rejects a stand as the target', () => {
+  test('rejects a stand as the target', () => {
     expect(getInvalidPaths(newBlockSchema, { targetType: 'stand', targetId: createId() })).toEqual([
       'targetType',
     ]);

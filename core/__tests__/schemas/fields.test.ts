@@ -3,43 +3,43 @@ import { createEnumSchema, dateSchema, idSchema, latitudeSchema, longitudeSchema
 import { getErrors } from '../support/schemas';
 
 describe('createEnumSchema', () => {
-  it('lists the accepted values in its message', () => {
+  test('lists the accepted values in its message', () => {
     expect(getErrors(createEnumSchema(['a', 'b']), 'c')).toEqual({ '': 'must be one of a, b' });
   });
 });
 
 describe('idSchema', () => {
-  it('converts a UUID to lowercase', () => {
+  test('converts a UUID to lowercase', () => {
     const id = 'abcdef00-0000-4000-8000-000000000000';
 
     expect(v.parse(idSchema, id.toUpperCase())).toBe(id);
   });
 
-  it('rejects other text', () => {
+  test('rejects other text', () => {
     expect(v.is(idSchema, '12')).toBe(false);
   });
 });
 
 describe('coordinate schemas', () => {
-  it.each([-90, 90])('accept the latitude %p', (lat) => {
+  test.each([-90, 90])('accept the latitude %p', (lat) => {
     expect(v.is(latitudeSchema, lat)).toBe(true);
   });
 
-  it.each([90.1, NaN, '44', null])('reject the latitude %p', (lat) => {
+  test.each([90.1, NaN, '44', null])('reject the latitude %p', (lat) => {
     expect(v.is(latitudeSchema, lat)).toBe(false);
   });
 
-  it.each([-180.1, Infinity])('reject the longitude %p', (lng) => {
+  test.each([-180.1, Infinity])('reject the longitude %p', (lng) => {
     expect(v.is(longitudeSchema, lng)).toBe(false);
   });
 });
 
 describe('dateSchema', () => {
-  it('accepts February 29 of a leap year', () => {
+  test('accepts February 29 of a leap year', () => {
     expect(v.is(dateSchema, '2028-02-29')).toBe(true);
   });
 
-  it.each(['2027-02-29', '2027-13-01', '0000-01-01', '2027-6-5', '2027-06-05T10:00'])(
+  test.each(['2027-02-29', '2027-13-01', '0000-01-01', '2027-6-5', '2027-06-05T10:00'])(
     'rejects %s',
     (date) => {
       expect(v.is(dateSchema, date)).toBe(false);

@@ -5,15 +5,15 @@ import { createId, getInvalidPaths } from '../support/schemas';
 const GOODS_ITEM = { name: 'Sweet corn', category: 'produce' };
 
 describe('newGoodsItemSchema', () => {
-  it('defaults to in stock', () => {
+  test('defaults to in stock', () => {
     expect(v.parse(newGoodsItemSchema, GOODS_ITEM).inStock).toBe(true);
   });
 
-  it('rejects a blank name', () => {
+  test('rejects a blank name', () => {
     expect(getInvalidPaths(newGoodsItemSchema, { ...GOODS_ITEM, name: ' ' })).toEqual(['name']);
   });
 
-  it('rejects a season with one date', () => {
+  test('rejects a season with one date', () => {
     expect(
       getInvalidPaths(newGoodsItemSchema, { ...GOODS_ITEM, seasonStart: '2027-07-15' }),
     ).toEqual(['seasonEnd']);
@@ -21,11 +21,11 @@ describe('newGoodsItemSchema', () => {
 });
 
 describe('goodsItemPatchSchema', () => {
-  it('does not default inStock', () => {
+  test('does not default inStock', () => {
     expect(v.parse(goodsItemPatchSchema, { name: 'Corn' })).toStrictEqual({ name: 'Corn' });
   });
 
-  it('rejects a change of stand', () => {
+  test('rejects a change of stand', () => {
     expect(getInvalidPaths(goodsItemPatchSchema, { standId: createId() })).toEqual(['standId']);
   });
 });

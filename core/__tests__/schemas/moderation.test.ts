@@ -11,23 +11,23 @@ import { createId, getErrors, getInvalidPaths } from '../support/schemas';
 const TARGET = { targetType: 'stand', targetId: createId(1) };
 
 describe('newReportSchema', () => {
-  it('accepts a reason without a note', () => {
+  test('accepts a reason without a note', () => {
     expect(v.is(newReportSchema, { ...TARGET, reason: 'unsafe' })).toBe(true);
   });
 
-  it('requires the other stand for a duplicate', () => {
+  test('requires the other stand for a duplicate', () => {
     expect(getErrors(newReportSchema, { ...TARGET, reason: 'duplicate' })).toEqual({
       duplicateOfId: 'Choose the other stand.',
     });
   });
 
-  it('accepts a duplicate with the other stand', () => {
+  test('accepts a duplicate with the other stand', () => {
     expect(
       v.is(newReportSchema, { ...TARGET, reason: 'duplicate', duplicateOfId: createId(2) }),
     ).toBe(true);
   });
 
-  it('rejects a note of 501 characters', () => {
+  test('rejects a note of 501 characters', () => {
     expect(
       getInvalidPaths(newReportSchema, { ...TARGET, reason: 'unsafe', note: 'a'.repeat(501) }),
     ).toEqual(['note']);
@@ -35,7 +35,7 @@ describe('newReportSchema', () => {
 });
 
 describe('newClaimSchema', () => {
-  it('rejects a blank statement', () => {
+  test('rejects a blank statement', () => {
     expect(getInvalidPaths(newClaimSchema, { standId: createId(), statement: ' ' })).toEqual([
       'statement',
     ]);
@@ -43,7 +43,7 @@ describe('newClaimSchema', () => {
 });
 
 describe('moderation action schemas', () => {
-  it.each([
+  test.each([
     ['reason', moderationReasonSchema, { reason: ' ' }],
     ['targetStandId', mergeRequestSchema, {}],
     ['userId', ownerRevocationSchema, { reason: 'Sold the farm.' }],

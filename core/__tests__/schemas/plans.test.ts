@@ -11,7 +11,7 @@ function buildPlan(standIds) {
 }
 
 describe('planReplacementSchema', () => {
-  it.each([
+  test.each([
     [0, true],
     [15, true],
     [16, false],
@@ -19,11 +19,11 @@ describe('planReplacementSchema', () => {
     expect(v.is(planReplacementSchema, buildPlan(createIds(stopCount)))).toBe(expected);
   });
 
-  it('defaults a stop to not visited', () => {
+  test('defaults a stop to not visited', () => {
     expect(v.parse(planReplacementSchema, buildPlan([createId()])).stops[0].visited).toBe(false);
   });
 
-  it('rejects a repeated stand', () => {
+  test('rejects a repeated stand', () => {
     expect(getErrors(planReplacementSchema, buildPlan([createId(1), createId(1)]))).toEqual({
       stops: 'must not repeat a stand',
     });
@@ -31,17 +31,17 @@ describe('planReplacementSchema', () => {
 });
 
 describe('routeRequestSchema', () => {
-  it('does not optimize by default', () => {
+  test('does not optimize by default', () => {
     expect(v.parse(routeRequestSchema, { standIds: [] }).optimizeOrder).toBe(false);
   });
 
-  it('rejects 16 stands', () => {
+  test('rejects 16 stands', () => {
     expect(getErrors(routeRequestSchema, { standIds: createIds(16) })).toEqual({
       standIds: 'must have at most 15 entries',
     });
   });
 
-  it('rejects a repeated stand', () => {
+  test('rejects a repeated stand', () => {
     expect(getErrors(routeRequestSchema, { standIds: [createId(1), createId(1)] })).toEqual({
       standIds: 'must not repeat a stand',
     });

@@ -6,14 +6,14 @@ import { hoursArbitrary, PROPERTY_OPTIONS } from '../support/properties';
 const INTERVAL = { open: '09:00', close: '17:00' };
 
 describe('hoursSchema', () => {
-  it('returns any valid hours unchanged', () => {
+  test('returns any valid hours unchanged', () => {
     const property = fc.property(hoursArbitrary, (hours) => {
       expect(v.parse(hoursSchema, hours)).toEqual(hours);
     });
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it.each([
+  test.each([
     ['an array', []],
     ['weekday 7', { 7: [INTERVAL] }],
     ['an opening time of 24:00', { 1: [{ ...INTERVAL, open: '24:00' }] }],
@@ -27,7 +27,7 @@ describe('hoursSchema', () => {
 });
 
 describe('isSeasonComplete', () => {
-  it.each([
+  test.each([
     ['2027-05-01', '2027-10-31', true],
     [null, null, true],
     [undefined, undefined, true],

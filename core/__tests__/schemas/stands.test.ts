@@ -5,23 +5,23 @@ import { getErrors, getInvalidPaths } from '../support/schemas';
 const STAND = { name: 'Miller’s', lat: 44.33, lng: -72.17, categories: ['eggs'] };
 
 describe('newStandSchema', () => {
-  it('requires a category', () => {
+  test('requires a category', () => {
     expect(getErrors(newStandSchema, { ...STAND, categories: [] })).toEqual({
       categories: 'Choose at least one kind of goods.',
     });
   });
 
-  it('rejects an unknown category', () => {
+  test('rejects an unknown category', () => {
     expect(getInvalidPaths(newStandSchema, { ...STAND, categories: ['tractors'] })).toEqual([
       'categories.0',
     ]);
   });
 
-  it('removes repeated categories', () => {
+  test('removes repeated categories', () => {
     expect(v.parse(newStandSchema, { ...STAND, categories: ['eggs', 'eggs'] })).toEqual(STAND);
   });
 
-  it.each([
+  test.each([
     [1, false],
     [2, true],
     [80, true],
@@ -30,17 +30,17 @@ describe('newStandSchema', () => {
     expect(v.is(newStandSchema, { ...STAND, name: 'a'.repeat(length) })).toBe(expected);
   });
 
-  it('drops a status set by the client', () => {
+  test('drops a status set by the client', () => {
     expect(v.parse(newStandSchema, { ...STAND, status: 'approved' })).toEqual(STAND);
   });
 });
 
 describe('standPatchSchema', () => {
-  it('keeps null and adds no omitted field', () => {
+  test('keeps null and adds no omitted field', () => {
     expect(v.parse(standPatchSchema, { hours: null })).toStrictEqual({ hours: null });
   });
 
-  it.each([
+  test.each([
     ['status', 'approved'],
     ['name', 'Yoder’s'],
     ['lat', 44],
@@ -48,13 +48,13 @@ describe('standPatchSchema', () => {
     expect(getInvalidPaths(standPatchSchema, { [field]: value })).toEqual([field]);
   });
 
-  it('rejects a season with one date', () => {
+  test('rejects a season with one date', () => {
     expect(getInvalidPaths(standPatchSchema, { seasonStart: '2027-05-01' })).toEqual(['seasonEnd']);
   });
 });
 
 describe('newCheckInSchema', () => {
-  it('defaults to no categories', () => {
+  test('defaults to no categories', () => {
     expect(v.parse(newCheckInSchema, { isOpen: false }).categories).toEqual([]);
   });
 });

@@ -5,7 +5,7 @@ import { getErrors } from '../support/schemas';
 const textSchema = createTextSchema({ maxLength: 5 });
 
 describe('createTextSchema', () => {
-  it.each([
+  test.each([
     ['trims whitespace', ' eggs\n', 'eggs'],
     ['converts line endings', 'a\r\nb\rc', 'a\nb\nc'],
     ['composes accents', 'e\u0301', '\u00e9'],
@@ -15,17 +15,17 @@ describe('createTextSchema', () => {
     expect(v.parse(textSchema, input)).toBe(expected);
   });
 
-  it('rejects text longer than maxLength', () => {
+  test('rejects text longer than maxLength', () => {
     expect(getErrors(textSchema, 'apples')).toEqual({ '': 'Use 5 characters or fewer.' });
   });
 
-  it('applies minLength after trimming', () => {
+  test('applies minLength after trimming', () => {
     const schema = createTextSchema({ maxLength: 5, minLength: 2, minLengthMessage: 'Too short.' });
 
     expect(getErrors(schema, ' a ')).toEqual({ '': 'Too short.' });
   });
 
-  it.each([
+  test.each([
     ['a NUL character', 'a\0'],
     ['an escape character', 'a\u001b'],
     ['a lone surrogate', 'a\ud800'],
@@ -36,13 +36,13 @@ describe('createTextSchema', () => {
 });
 
 describe('createLineSchema', () => {
-  it('replaces each run of whitespace with one space', () => {
+  test('replaces each run of whitespace with one space', () => {
     expect(v.parse(createLineSchema({ maxLength: 5 }), 'a \n\t b')).toBe('a b');
   });
 });
 
 describe('createOptionalSchema', () => {
-  it.each([
+  test.each([
     [undefined, undefined],
     [null, null],
     ['  ', null],
