@@ -28,7 +28,10 @@ function createProject(platform) {
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupLibraries.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/__tests__/support/setupLibraries.ts',
+      '<rootDir>/__tests__/support/setupDevice.ts',
+    ],
   };
 }
 

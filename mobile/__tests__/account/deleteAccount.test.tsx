@@ -2,20 +2,17 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getUnreadableQueueKey } from '../../src/offline/storageKeys';
 import { buildUser } from '../support/builders';
 import { buildErrorResponse, dropConnection } from '../support/fakeApi';
-import { advanceClock, setUpFixedClock } from '../support/fixedClock';
+import { flushQueryCache } from '../support/fixedClock';
 import { pressButton } from '../support/interactions';
+import { buildPhotoUpload, createAdaptersWithQueue } from '../support/queuedWrites';
 import { renderScreen } from '../support/renderScreen';
-import { buildPhotoUpload } from '../support/testServices';
-import { createAdaptersWithEntry } from './storedQueue';
 
 const user = buildUser();
 
 async function renderWithDraft() {
-  const adapters = await createAdaptersWithEntry(user, buildPhotoUpload(), { status: 'draft' });
+  const adapters = await createAdaptersWithQueue(user, [buildPhotoUpload()], { status: 'draft' });
   return renderScreen('DeleteAccount', { adapters, user });
 }
-
-setUpFixedClock();
 
 test('sends nothing when the confirmation is cancelled', async () => {
   const { adapters, api } = await renderScreen('DeleteAccount', { user });
@@ -47,8 +44,7 @@ test('leaves no stored value that refers to the user', async () => {
   await adapters.keyValueStorage.setItem(getUnreadableQueueKey(user.id), '{');
 
   await pressButton('Delete my account');
-  // The cache persister throttles its writes.
-  await advanceClock(5000);
+  await flushQueryCache();
 
   const storedItems = [...adapters.keyValueStorage.items, ...adapters.secureStorage.items];
   expect(JSON.stringify(storedItems)).not.toContain(user.id);

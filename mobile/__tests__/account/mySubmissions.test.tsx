@@ -1,28 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { buildPage, buildUser } from '../support/builders';
+import { buildPage, buildSubmission, buildUser } from '../support/builders';
 import { createFakeApi, dropConnection } from '../support/fakeApi';
-import { advanceClock, setUpFixedClock } from '../support/fixedClock';
+import { advanceClock, NOW } from '../support/fixedClock';
 import { pressButton } from '../support/interactions';
+import { buildStandWrite, createAdaptersWithQueue } from '../support/queuedWrites';
 import { renderScreen } from '../support/renderScreen';
-import { buildStandWrite } from '../support/testServices';
-import { createAdaptersWithEntry } from './storedQueue';
-
-function buildSubmission(fields = {}) {
-  return {
-    submissionType: 'stand',
-    id: randomUUID(),
-    standId: randomUUID(),
-    standName: 'Birch Hollow Farm',
-    status: 'pending',
-    heldAt: null,
-    checkReason: null,
-    thumbnailUrl: null,
-    pendingStand: null,
-    createdAt: new Date().toISOString(),
-    ...fields,
-  };
-}
 
 async function renderSubmission(submission) {
   const api = createFakeApi();
@@ -31,8 +13,6 @@ async function renderSubmission(submission) {
   await screen.findByTestId('submission-card');
   return api;
 }
-
-setUpFixedClock();
 
 test('shows the empty state', async () => {
   await renderScreen('MySubmissions', { user: buildUser() });
@@ -53,7 +33,7 @@ test.each([
 });
 
 test.each([
-  ['held', { heldAt: new Date().toISOString() }],
+  ['held', { heldAt: NOW.toISOString() }],
   ['rejected', { status: 'rejected' }],
 ])('shows the reason of a %s submission', async (_stage, fields) => {
   await renderSubmission(buildSubmission({ ...fields, checkReason: 'The pin is near water.' }));
@@ -65,7 +45,7 @@ test('labels a queued stand as waiting to send', async () => {
   const user = buildUser();
   const api = createFakeApi();
   api.setResponse('POST /stands', dropConnection);
-  const adapters = await createAdaptersWithEntry(user, buildStandWrite());
+  const adapters = await createAdaptersWithQueue(user, [buildStandWrite()]);
 
   await renderScreen('MySubmissions', { adapters, api, user });
 

@@ -3,10 +3,8 @@ import { version } from '../../package.json';
 import { readQueueEntries } from '../../src/offline/queueStorage';
 import { buildOwnedStand, buildPage, buildUser } from '../support/builders';
 import { dropConnection } from '../support/fakeApi';
-import { setUpFixedClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
-import { renderScreen, setOnline } from '../support/renderScreen';
-import { enterText, pressByRole } from '../support/interactions';
+import { enterText, pressButton, pressByRole, setOnline } from '../support/interactions';
+import { renderScreen } from '../support/renderScreen';
 
 async function refocusProfile() {
   await pressButton('About');
@@ -19,8 +17,6 @@ async function renderWithUnsentWrite(user = buildUser()) {
   await pressByRole('switch', /Notifications/);
   return adapters;
 }
-
-setUpFixedClock();
 
 test('offers a guest sign-in instead of the account rows', async () => {
   await renderScreen('Profile');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { REQUEST_TIMEOUT_MS } from '../../src/lib/apiClient';
 import { buildSession, buildUser } from '../support/builders';
 import {
@@ -7,10 +7,9 @@ import {
   dropConnection,
   withholdResponse,
 } from '../support/fakeApi';
-import { advanceClock, setUpFixedClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
+import { advanceClock } from '../support/fixedClock';
+import { enterText, pressButton, pressByRole, pressByTestId } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
-import { enterText, pressByRole } from '../support/interactions';
 
 const EMAIL = 'robin@wayside.test';
 const RETRY_TEXT = 'Couldn’t reach Wayside. Check your connection and try again.';
@@ -32,8 +31,6 @@ async function signIn(code = '123456') {
   await requestCode();
   await enterText('6-digit code', code);
 }
-
-setUpFixedClock();
 
 describe('email step', () => {
   test('refuses a malformed email without a request', async () => {
@@ -186,7 +183,7 @@ describe('after verification', () => {
     await renderAsGuest({ screenName: 'Explore' });
     await pressButton('Add stand');
     await pressButton('Close');
-    fireEvent.press(screen.getByTestId('profile-tab'));
+    await pressByTestId('profile-tab');
     await pressButton('Sign in');
 
     await signIn();

@@ -1,25 +1,25 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildUser } from '../support/builders';
 import { withholdResponse } from '../support/fakeApi';
-import { setUpFixedClock } from '../support/fixedClock';
 import { pressButton } from '../support/interactions';
+import {
+  buildPhotoUpload,
+  buildStandWrite,
+  createAdaptersWithQueue,
+} from '../support/queuedWrites';
 import { renderScreen } from '../support/renderScreen';
-import { buildPhotoUpload, buildStandWrite } from '../support/testServices';
-import { createAdaptersWithEntry } from './storedQueue';
 
 const user = buildUser();
 const REJECTION = { status: 'rejected', errorCode: 'inappropriate_text' };
 
 async function renderEntry(write, entryFields) {
-  const adapters = await createAdaptersWithEntry(user, write, entryFields);
+  const adapters = await createAdaptersWithQueue(user, [write], entryFields);
   await renderScreen('UnsentChanges', { adapters, user });
   return adapters;
 }
 
-setUpFixedClock();
-
 test('lists a write that waits for a connection', async () => {
-  const adapters = await createAdaptersWithEntry(user, buildStandWrite());
+  const adapters = await createAdaptersWithQueue(user, [buildStandWrite()]);
   adapters.connectivity.setOnline(false);
 
   await renderScreen('UnsentChanges', { adapters, user });
@@ -30,7 +30,7 @@ test('lists a write that waits for a connection', async () => {
 });
 
 test('shows the progress of an upload', async () => {
-  const adapters = await createAdaptersWithEntry(user, buildPhotoUpload());
+  const adapters = await createAdaptersWithQueue(user, [buildPhotoUpload()]);
   adapters.fileUploader.uploadFile.mockImplementation(withholdResponse);
   await renderScreen('UnsentChanges', { adapters, user });
 

@@ -1,8 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pressByRole } from '../support/interactions';
-import { setUpFixedClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
-import { renderAddStand, submitStand } from './addStandForm';
+import { pressButton, pressByRole } from '../support/interactions';
+import { renderAddStand, submitStand } from './renderAddStand';
 
 async function renderInMode(modeLabel) {
   const { api } = await renderAddStand();
@@ -19,8 +17,6 @@ async function pickTime(buttonName, hour, minute = 0) {
 async function submitHours(api) {
   return (await submitStand(api)).hours;
 }
-
-setUpFixedClock();
 
 test('submits unknown hours by default', async () => {
   const { api } = await renderAddStand();

@@ -1,20 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { enterText } from '../support/interactions';
 import { buildPage, buildStand } from '../support/builders';
+import { createDeferred } from '../support/deferred';
 import { createFakeAdapters, DEFAULT_POSITION } from '../support/fakeAdapters';
 import { createFakeApi } from '../support/fakeApi';
-import { setUpFixedClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
-import { setOnline } from '../support/renderScreen';
-import { MAP_CENTER, renderAddStand, submitStand } from './addStandForm';
+import { enterText, pressButton, setOnline } from '../support/interactions';
+import { MAP_CENTER, renderAddStand, submitStand } from './renderAddStand';
 
 const OTHER_COORDINATES = { lat: 44.41, lng: -72.14 };
 
 function pressMap(coordinates) {
   return act(async () => fireEvent.press(screen.getByTestId('pin-map'), coordinates));
 }
-
-setUpFixedClock();
 
 test('starts at the device’s position', async () => {
   const { api } = await renderAddStand();
@@ -67,16 +63,12 @@ test('returns to the device’s position on request', async () => {
 
 test('ignores a position that arrives after the user moved the pin', async () => {
   const adapters = createFakeAdapters();
-  let resolvePosition;
-  adapters.location.requestPosition.mockReturnValue(
-    new Promise((resolve) => {
-      resolvePosition = resolve;
-    }),
-  );
+  const position = createDeferred();
+  adapters.location.requestPosition.mockReturnValue(position.promise);
   const { api } = await renderAddStand({ adapters });
   await pressMap(OTHER_COORDINATES);
 
-  await act(async () => resolvePosition({ status: 'granted', coordinates: DEFAULT_POSITION }));
+  await act(async () => position.resolve({ status: 'granted', coordinates: DEFAULT_POSITION }));
 
   expect(await submitStand(api)).toMatchObject(OTHER_COORDINATES);
 });

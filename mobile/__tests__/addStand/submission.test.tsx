@@ -1,18 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { SPACING } from '../../src/styles/theme';
-import { enterText } from '../support/interactions';
-import { setUpFixedClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
-import { setOnline } from '../support/renderScreen';
-import { fillRequiredFields, renderAddStand, submitStand } from './addStandForm';
-
-async function attachPhoto() {
-  await pressButton('Choose from library');
-  await pressButton('Use photo');
-}
-
-setUpFixedClock();
+import { attachPhoto, enterText, pressButton, setOnline } from '../support/interactions';
+import { fillRequiredFields, renderAddStand, submitStand } from './renderAddStand';
 
 test('refuses a stand without a category', async () => {
   const { api } = await renderAddStand();
@@ -132,6 +122,7 @@ describe('with an attached photo', () => {
 
     await submitStand(api);
 
+    expect(adapters.fileStorage.saveFile).toHaveBeenCalledTimes(1);
     expect(adapters.fileStorage.files.size).toBe(0);
   });
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildUser } from '../support/builders';
 import { buildErrorResponse, createFakeApi } from '../support/fakeApi';
-import { renderScreen, setOnline } from '../support/renderScreen';
+import { setOnline } from '../support/interactions';
+import { renderScreen } from '../support/renderScreen';
 
 test('shows no banner while online', async () => {
   await renderScreen('Profile');

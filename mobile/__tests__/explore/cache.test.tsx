@@ -1,12 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { buildPage, buildStand } from '../support/builders';
+import { screen } from '@testing-library/react-native';
+import { buildPage, buildStand, BURLINGTON } from '../support/builders';
+import { createDeferred } from '../support/deferred';
 import { DEFAULT_POSITION } from '../support/fakeAdapters';
 import { dropConnection, withholdResponse } from '../support/fakeApi';
-import { setUpFixedClock } from '../support/fixedClock';
-import { setOnline } from '../support/renderScreen';
+import { pressByTestId, setOnline } from '../support/interactions';
 import {
-  BURLINGTON,
-  createDeferred,
   EGG_STAND,
   getMarkerLabels,
   HONEY_STAND,
@@ -15,13 +13,11 @@ import {
   renderExplore,
   settleRequests,
   toggleChip,
-} from './exploreSupport';
+} from './renderExplore';
 
 const BOTH_NAMES = [EGG_STAND.name, HONEY_STAND.name];
 
-setUpFixedClock();
-
-test('shows cached stands at start, before the network or the position answers', async () => {
+test('shows cached stands at start, before a response or a position arrives', async () => {
   const { adapters, unmount } = await renderExplore();
   unmount();
 
@@ -36,11 +32,11 @@ test('shows cached stands at start, before the network or the position answers',
 
 test('refreshes the area when the user returns to the tab', async () => {
   const { api } = await renderExplore({ stands: [] });
-  fireEvent.press(screen.getByTestId('plan-tab'));
+  await pressByTestId('plan-tab');
   await settleRequests();
   api.setResponse('GET /stands', buildPage([EGG_STAND]));
 
-  fireEvent.press(screen.getByTestId('explore-tab'));
+  await pressByTestId('explore-tab');
   await settleRequests();
 
   expect(getMarkerLabels()).toEqual([EGG_STAND.name]);

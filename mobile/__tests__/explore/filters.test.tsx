@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildPage, buildStand } from '../support/builders';
+import { buildCluster, buildDailyHours, buildPage, buildStand } from '../support/builders';
 import { withholdResponse } from '../support/fakeApi';
-import { advanceClock, setUpFixedClock } from '../support/fixedClock';
-import { setOnline } from '../support/renderScreen';
+import { advanceClock } from '../support/fixedClock';
+import { setOnline } from '../support/interactions';
 import {
-  buildCluster,
-  buildDailyHours,
   EGG_STAND,
   getLastListQuery,
   getMarkerLabels,
@@ -13,11 +11,9 @@ import {
   pressAndSettle,
   renderExplore,
   toggleChip,
-} from './exploreSupport';
+} from './renderExplore';
 
 const MINUTE_MS = 60_000;
-
-setUpFixedClock();
 
 test('sends every selected category', async () => {
   const { api } = await renderExplore();

@@ -1,15 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
+  buildCheckIn,
   buildGoodsItem,
   buildPage,
   buildStand,
   buildStandDetail,
   buildUser,
+  BURLINGTON,
 } from '../support/builders';
 import { DEFAULT_POSITION } from '../support/fakeAdapters';
-import { setUpFixedClock } from '../support/fixedClock';
+import { pressByTestId, scrollToEnd } from '../support/interactions';
 import {
-  BURLINGTON,
   EGG_STAND,
   getLastListQuery,
   HONEY_STAND,
@@ -18,9 +19,7 @@ import {
   renderExplore,
   settleRequests,
   submitSearch,
-} from './exploreSupport';
-
-setUpFixedClock();
+} from './renderExplore';
 
 async function renderList(options) {
   const app = await renderExplore(options);
@@ -55,7 +54,7 @@ test('loads the next page at the end of the list', async () => {
     query.cursor === 'next' ? buildPage([HONEY_STAND]) : buildPage([EGG_STAND], 'next');
   await renderList({ responses: { 'GET /stands': getPage } });
 
-  fireEvent(screen.getByTestId('stand-list'), 'endReached');
+  await scrollToEnd('stand-list');
 
   expect(await screen.findByText(HONEY_STAND.name)).toBeOnTheScreen();
 });
@@ -67,8 +66,7 @@ test('marks a sold-out category', async () => {
 });
 
 test('shows the latest check-in', async () => {
-  const createdAt = new Date(2027, 5, 5, 8, 0).toISOString();
-  const latestCheckIn = { isOpen: true, categories: ['eggs'], createdAt };
+  const latestCheckIn = buildCheckIn({ categories: ['eggs'], ageHours: 2 });
 
   await renderList({ stands: [buildStand({ latestCheckIn })] });
 
@@ -84,7 +82,7 @@ test('shows the stock of the item that a search matched', async () => {
   expect(screen.getByText('Sweet corn · out of stock just now')).toBeOnTheScreen();
 });
 
-test('renders no row when a favorite is saved', async () => {
+test('re-renders no row when a favorite is saved', async () => {
   const responses = { 'GET /stands/:id': buildStandDetail(EGG_STAND) };
   const { api } = await renderList({ user: buildUser(), responses });
   await pressAndSettle(/Hilltop Eggs/);
@@ -94,7 +92,7 @@ test('renders no row when a favorite is saved', async () => {
   const previousProps = getRowProps();
   api.setResponse('GET /favorites', buildPage([EGG_STAND]));
 
-  fireEvent.press(screen.getByTestId('save-toggle'));
+  await pressByTestId('save-toggle');
   await settleRequests();
 
   expect(api.getRequests('PUT /favorites/:id')).toHaveLength(1);

@@ -1,13 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { COLORS_BY_SCHEME } from '../../src/styles/theme';
 import { COUNTRY_BOUNDS } from '../../src/utils/mapBounds';
-import { buildPage } from '../support/builders';
+import { buildGeocodeResult, buildPage, BURLINGTON } from '../support/builders';
+import { createDeferred } from '../support/deferred';
 import { DEFAULT_POSITION } from '../support/fakeAdapters';
-import { setUpFixedClock } from '../support/fixedClock';
 import {
-  buildPlace,
-  BURLINGTON,
-  createDeferred,
   getLastListQuery,
   getMap,
   getMapCenter,
@@ -16,11 +13,9 @@ import {
   renderExplore,
   settleRequests,
   submitSearch,
-} from './exploreSupport';
+} from './renderExplore';
 
 const GRANTED = { status: 'granted', coordinates: DEFAULT_POSITION };
-
-setUpFixedClock();
 
 test('opens around the user', async () => {
   await renderExplore();
@@ -76,7 +71,7 @@ test.each([
 ])(
   'opens on the $area after a restart with location $status',
   async ({ status, expectedCenter }) => {
-    const responses = { 'GET /geocode': buildPage([buildPlace('Burlington, VT')]) };
+    const responses = { 'GET /geocode': buildPage([buildGeocodeResult('Burlington, VT')]) };
     const { adapters, unmount } = await renderExplore({ position: { status }, responses });
     await submitSearch('burlington');
     await panMap(DEFAULT_POSITION);

@@ -1,15 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getBoundsSpan } from '@wayside/core';
-import { DeviceEventEmitter, Platform } from 'react-native';
-import { buildPage, buildStand, buildStandDetail } from '../support/builders';
+import { DeviceEventEmitter } from 'react-native';
+import {
+  buildCluster,
+  buildPage,
+  buildStand,
+  buildStandDetail,
+  BURLINGTON,
+} from '../support/builders';
+import { createDeferred } from '../support/deferred';
+import { describePlatform } from '../support/describePlatform';
 import { createFakeAdapters, DEFAULT_POSITION } from '../support/fakeAdapters';
 import { withholdResponse } from '../support/fakeApi';
 import { FakeMapMarker } from '../support/fakes/map';
-import { setUpFixedClock } from '../support/fixedClock';
 import {
-  buildCluster,
-  BURLINGTON,
-  createDeferred,
   EGG_STAND,
   getMap,
   getMapCenter,
@@ -20,15 +24,13 @@ import {
   pressAndSettle,
   renderExplore,
   settleRequests,
-} from './exploreSupport';
+} from './renderExplore';
 
 const NEARBY_CENTER = { ...DEFAULT_POSITION, lng: DEFAULT_POSITION.lng + 0.02 };
 const DENSE_AREA_RESPONSES = {
   'GET /stands': buildPage([EGG_STAND], 'next'),
   'GET /stands/clusters': buildPage([buildCluster(240)]),
 };
-
-setUpFixedClock();
 
 describe('panning', () => {
   test('sends one list request', async () => {
@@ -122,7 +124,7 @@ describe('markers', () => {
     expect(screen.getAllByTestId(/-marker$/).length).toBeLessThanOrEqual(200);
   });
 
-  test('renders two markers when the selection moves to another pin', async () => {
+  test('re-renders two markers when the selection moves to another pin', async () => {
     const adapters = { ...createFakeAdapters(), MapMarker: jest.fn(FakeMapMarker) };
     const otherStand = buildStand({ lng: DEFAULT_POSITION.lng - 0.04 });
     await renderExplore({ adapters, stands: [EGG_STAND, HONEY_STAND, otherStand] });
@@ -200,7 +202,7 @@ describe('summary sheet', () => {
     expect(screen.queryByTestId('summary-sheet')).toBeNull();
   });
 
-  if (Platform.OS === 'android') {
+  describePlatform('android', () => {
     test('closes on the back button', async () => {
       await renderExplore();
       await pressAndSettle(EGG_STAND.name);
@@ -209,5 +211,5 @@ describe('summary sheet', () => {
 
       expect(screen.queryByTestId('summary-sheet')).toBeNull();
     });
-  }
+  });
 });

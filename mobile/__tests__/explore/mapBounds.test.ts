@@ -1,6 +1,6 @@
 import { createEnclosingBounds, isAtClosestZoom } from '../../src/utils/mapBounds';
 
-test('encloses points on both sides of the antimeridian the short way', () => {
+test('encloses points on both sides of the antimeridian with the smaller span', () => {
   const points = [
     { lat: 51, lng: 179 },
     { lat: 53, lng: -179 },

@@ -1,28 +1,20 @@
 import { screen } from '@testing-library/react-native';
-import { buildPage, buildUser } from '../support/builders';
-import { advanceClock, setUpFixedClock } from '../support/fixedClock';
+import { buildPage, buildSubmission, buildUser } from '../support/builders';
+import { advanceClock } from '../support/fixedClock';
 import {
   EGG_STAND,
   getMarkerLabels,
   pressAndSettle,
   renderExplore,
   toggleChip,
-} from './exploreSupport';
+} from './renderExplore';
 
-const SUBMISSION = {
-  submissionType: 'stand',
+const SUBMISSION = buildSubmission({
   id: EGG_STAND.id,
   standId: EGG_STAND.id,
   standName: EGG_STAND.name,
-  status: 'pending',
-  heldAt: null,
-  checkReason: null,
-  thumbnailUrl: null,
   pendingStand: EGG_STAND,
-  createdAt: EGG_STAND.updatedAt,
-};
-
-setUpFixedClock();
+});
 
 function renderWithSubmission() {
   const responses = { 'GET /me/submissions': buildPage([SUBMISSION]) };

@@ -1,13 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildGoodsItem, buildPage, buildStand, buildStandDetail } from '../support/builders';
+import {
+  buildGeocodeResult,
+  buildGoodsItem,
+  buildPage,
+  buildStand,
+  buildStandDetail,
+  BURLINGTON,
+} from '../support/builders';
+import { createDeferred } from '../support/deferred';
 import { DEFAULT_POSITION } from '../support/fakeAdapters';
 import { dropConnection, withholdResponse } from '../support/fakeApi';
-import { advanceClock, setUpFixedClock } from '../support/fixedClock';
-import { setOnline } from '../support/renderScreen';
+import { advanceClock } from '../support/fixedClock';
+import { setOnline } from '../support/interactions';
 import {
-  buildPlace,
-  BURLINGTON,
-  createDeferred,
   EGG_STAND,
   getLastListQuery,
   getMapCenter,
@@ -19,17 +24,15 @@ import {
   settleRequests,
   submitSearch,
   typeSearch,
-} from './exploreSupport';
+} from './renderExplore';
 
 const responses = {
   'GET /search/suggestions': {
     goods: [{ name: 'Sweet corn' }],
     stands: [buildStand({ name: 'Corner Farm' })],
   },
-  'GET /geocode': buildPage([buildPlace('Cornwall, VT')]),
+  'GET /geocode': buildPage([buildGeocodeResult('Cornwall, VT')]),
 };
-
-setUpFixedClock();
 
 describe('suggestions', () => {
   test('are grouped as goods, stands and places', async () => {
@@ -90,7 +93,7 @@ test('ignores the response to a submitted search that the user has closed', asyn
   fireEvent(screen.getByTestId('search-input'), 'submitEditing');
   await pressAndSettle('Close search');
 
-  places.resolve(buildPage([buildPlace('Burlington, VT')]));
+  places.resolve(buildPage([buildGeocodeResult('Burlington, VT')]));
   await settleRequests();
 
   expect(getMapCenter()).toEqual(DEFAULT_POSITION);
@@ -133,7 +136,7 @@ test('widens the area to the nearest match', async () => {
   expect(await screen.findByLabelText('Lakeside')).toBeOnTheScreen();
 });
 
-test('says so when a wider area has no match either', async () => {
+test('shows an empty state when the wider area has no match', async () => {
   await renderExplore({ stands: [] });
   await submitSearch('durian');
 

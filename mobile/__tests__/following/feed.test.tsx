@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { FEED_POLL_INTERVAL_MS } from '../../src/hooks/following/useFeed';
 import {
+  buildFeedItem,
   buildPage,
   buildPhoto,
   buildStand,
@@ -8,31 +9,28 @@ import {
   buildUser,
 } from '../support/builders';
 import { createFakeApi } from '../support/fakeApi';
-import { advanceClock, setUpFixedClock } from '../support/fixedClock';
-import { pressButton, pressControl } from '../support/interactions';
-import { renderScreen, setOnline } from '../support/renderScreen';
-import { buildFeedItem, returnToForeground } from './followingSupport';
+import { advanceClock } from '../support/fixedClock';
+import {
+  pressButton,
+  pressByTestId,
+  pullToRefresh,
+  returnToForeground,
+  scrollToEnd,
+  setOnline,
+} from '../support/interactions';
+import { renderScreen, restartOffline } from '../support/renderScreen';
 
-setUpFixedClock();
-
-async function renderFeed(items, { screenName = 'Following', follows = [], olderItems = [] } = {}) {
+function renderFeed(items, { screenName = 'Following', follows = [], olderItems = [] } = {}) {
   const api = createFakeApi();
   const firstPage = buildPage(items, olderItems.length > 0 ? 'older' : null);
   api.setResponse('GET /feed', ({ query }) => (query.cursor ? buildPage(olderItems) : firstPage));
   api.setResponse('GET /follows', buildPage(follows));
-  const app = await renderScreen(screenName, { api, user: buildUser() });
-  await advanceClock();
-  return app;
+  return renderScreen(screenName, { api, user: buildUser() });
 }
 
 function publishUpdate(api, olderItems = []) {
   const item = buildFeedItem({ text: 'Corn is in.', ageMinutes: 0 });
   api.setResponse('GET /feed', buildPage([item, ...olderItems]));
-}
-
-async function loadNextPage() {
-  fireEvent(screen.getByTestId('feed-list'), 'endReached');
-  await advanceClock();
 }
 
 test('offers sign-in to a guest without requesting the feed', async () => {
@@ -59,7 +57,7 @@ test('opens Stand Detail from an update', async () => {
   const { api } = await renderFeed([buildFeedItem({ standId: stand.id })]);
   api.setResponse(`GET /stands/${stand.id}`, stand);
 
-  await pressControl('feed-card');
+  await pressByTestId('feed-card');
 
   expect(await screen.findByTestId('stand-detail')).toBeOnTheScreen();
 });
@@ -67,15 +65,15 @@ test('opens Stand Detail from an update', async () => {
 test('loads the next page at the end of the list', async () => {
   await renderFeed([buildFeedItem()], { olderItems: [buildFeedItem({ text: 'Older news.' })] });
 
-  await loadNextPage();
+  await scrollToEnd('feed-list');
 
   expect(screen.getByText('Older news.')).toBeOnTheScreen();
 });
 
 test('polls only the first page after the user selects another tab', async () => {
   const { api } = await renderFeed([buildFeedItem()], { olderItems: [buildFeedItem()] });
-  await loadNextPage();
-  await pressControl('profile-tab');
+  await scrollToEnd('feed-list');
+  await pressByTestId('profile-tab');
   const requestCount = api.getRequests('GET /feed').length;
 
   await advanceClock(FEED_POLL_INTERVAL_MS);
@@ -87,18 +85,15 @@ test('refreshes on a pull', async () => {
   const { api } = await renderFeed([]);
   publishUpdate(api);
 
-  await act(async () => screen.getByTestId('feed-list').props.refreshControl.props.onRefresh());
+  await pullToRefresh('feed-list');
 
   expect(await screen.findByText('Corn is in.')).toBeOnTheScreen();
 });
 
 test('shows the feed after an offline restart', async () => {
-  const { adapters, api, unmount } = await renderFeed([buildFeedItem({ text: 'Corn is in.' })]);
-  await advanceClock(5000);
-  unmount();
-  adapters.connectivity.setOnline(false);
+  const app = await renderFeed([buildFeedItem({ text: 'Corn is in.' })]);
 
-  await renderScreen('Following', { adapters, api });
+  await restartOffline(app, 'Following');
 
   expect(screen.getByText('Corn is in.')).toBeOnTheScreen();
 });
@@ -109,7 +104,7 @@ test('hides the updates of a stand that is unfollowed offline', async () => {
     follows: [stand],
   });
   await setOnline(adapters, false);
-  await pressControl('followed-stands-link');
+  await pressByTestId('followed-stands-link');
 
   await pressButton(`Unfollow ${stand.name}`);
   await pressButton('Back');
@@ -120,10 +115,10 @@ test('hides the updates of a stand that is unfollowed offline', async () => {
 test('marks only the updates that were published since the last visit', async () => {
   const readItem = buildFeedItem();
   const { api } = await renderFeed([readItem]);
-  await pressControl('profile-tab');
+  await pressByTestId('profile-tab');
   publishUpdate(api, [readItem]);
 
-  await pressControl('following-tab');
+  await pressByTestId('following-tab');
 
   const [newCard, readCard] = screen.getAllByTestId('feed-card');
   expect(within(newCard).getByText('New')).toBeOnTheScreen();
@@ -153,7 +148,7 @@ describe('the unread badge', () => {
     await renderFeed([buildFeedItem()], { screenName: 'Profile' });
     expect(screen.getByLabelText(/unread/)).toBeOnTheScreen();
 
-    await pressControl('following-tab');
+    await pressByTestId('following-tab');
 
     expect(screen.queryByLabelText(/unread/)).toBeNull();
   });

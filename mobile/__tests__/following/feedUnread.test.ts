@@ -1,5 +1,5 @@
 import { formatUnreadBadge, isUnread } from '../../src/utils/following/feedUnread';
-import { buildFeedItem } from './followingSupport';
+import { buildFeedItem } from '../support/builders';
 
 test('counts the items that were published after feedReadAt', () => {
   const items = [1, 2, 3, 4].map((ageMinutes) => buildFeedItem({ ageMinutes }));

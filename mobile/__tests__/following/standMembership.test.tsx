@@ -2,21 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { getQueueKey } from '../../src/offline/storageKeys';
 import { buildPage, buildStandDetail, buildUser } from '../support/builders';
 import { createFakeApi, withholdResponse } from '../support/fakeApi';
-import { advanceClock, setUpFixedClock } from '../support/fixedClock';
-import { pressControl } from '../support/interactions';
-import { renderScreen, setOnline } from '../support/renderScreen';
-import { completeSignIn } from './followingSupport';
+import { completeSignIn, pressByTestId, setOnline } from '../support/interactions';
+import { renderStand } from '../support/renderScreen';
 
 const stand = buildStandDetail();
 
-setUpFixedClock();
-
-async function renderStand({ user = buildUser(), favoritesResponse = buildPage() } = {}) {
+async function renderWithFavorites({ user = buildUser(), favoritesResponse = buildPage() } = {}) {
   const api = createFakeApi();
-  api.setResponse('GET /stands/:id', stand);
   api.setResponse('GET /favorites', favoritesResponse);
-  const app = await renderScreen('StandDetail', { params: { standId: stand.id }, api, user });
-  await advanceClock();
+  const app = await renderStand(stand, { api, user });
   return { ...app, user };
 }
 
@@ -24,36 +18,36 @@ test.each([
   ['save-toggle', /Saved/],
   ['follow-toggle', /Following/],
 ])('%s changes its label offline', async (testID, expectedLabel) => {
-  const { adapters } = await renderStand();
+  const { adapters } = await renderWithFavorites();
   await setOnline(adapters, false);
 
-  await pressControl(testID);
+  await pressByTestId(testID);
 
   expect(screen.getByTestId(testID)).toHaveTextContent(expectedLabel);
 });
 
 test('Save responds although the favorites were never loaded', async () => {
-  const { adapters } = await renderStand({ favoritesResponse: withholdResponse });
+  const { adapters } = await renderWithFavorites({ favoritesResponse: withholdResponse });
   await setOnline(adapters, false);
 
-  await pressControl('save-toggle');
+  await pressByTestId('save-toggle');
 
   expect(screen.getByTestId('save-toggle')).toHaveTextContent(/Saved/);
 });
 
 test('Saved removes the favorite', async () => {
-  const { api } = await renderStand({ favoritesResponse: buildPage([stand]) });
+  const { api } = await renderWithFavorites({ favoritesResponse: buildPage([stand]) });
 
-  await pressControl('save-toggle');
+  await pressByTestId('save-toggle');
 
   expect(api.getRequests(`DELETE /favorites/${stand.id}`)).toHaveLength(1);
 });
 
 test('Save queues no detail field', async () => {
-  const { adapters, user } = await renderStand();
+  const { adapters, user } = await renderWithFavorites();
   await setOnline(adapters, false);
 
-  await pressControl('save-toggle');
+  await pressByTestId('save-toggle');
 
   const storedQueue = await adapters.keyValueStorage.getItem(getQueueKey(user.id));
   expect(storedQueue).toContain(stand.name);
@@ -61,8 +55,8 @@ test('Save queues no detail field', async () => {
 });
 
 test('the Save of a guest is an add after sign-in, also for an existing favorite', async () => {
-  const { api } = await renderStand({ user: null, favoritesResponse: buildPage([stand]) });
-  await pressControl('save-toggle');
+  const { api } = await renderWithFavorites({ user: null, favoritesResponse: buildPage([stand]) });
+  await pressByTestId('save-toggle');
 
   await completeSignIn(api);
 
@@ -71,46 +65,46 @@ test('the Save of a guest is an add after sign-in, also for an existing favorite
 
 describe('the notification offer', () => {
   test('says that notifications arrive by email', async () => {
-    const { adapters } = await renderStand();
+    const { adapters } = await renderWithFavorites();
 
-    await pressControl('follow-toggle');
+    await pressByTestId('follow-toggle');
 
     expect(adapters.dialogs.requestConfirmation.mock.lastCall[0].message).toContain('by email');
   });
 
   test('turns notifications on when it is accepted', async () => {
-    const { api } = await renderStand();
+    const { api } = await renderWithFavorites();
 
-    await pressControl('follow-toggle');
+    await pressByTestId('follow-toggle');
 
     expect(api.getRequests('PATCH /me')[0].body).toEqual({ notifyUpdates: true });
   });
 
   test('leaves notifications off when it is declined', async () => {
-    const { adapters, api } = await renderStand();
+    const { adapters, api } = await renderWithFavorites();
     adapters.dialogs.requestConfirmation.mockResolvedValue(false);
 
-    await pressControl('follow-toggle');
+    await pressByTestId('follow-toggle');
 
     expect(api.getRequests('PATCH /me')).toEqual([]);
   });
 
   test('is not repeated at the second Follow', async () => {
-    const { adapters } = await renderStand();
+    const { adapters } = await renderWithFavorites();
     adapters.dialogs.requestConfirmation.mockResolvedValue(false);
     await setOnline(adapters, false);
-    await pressControl('follow-toggle');
-    await pressControl('follow-toggle');
+    await pressByTestId('follow-toggle');
+    await pressByTestId('follow-toggle');
 
-    await pressControl('follow-toggle');
+    await pressByTestId('follow-toggle');
 
     expect(adapters.dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
   });
 
   test('is skipped when notifications are on', async () => {
-    const { adapters } = await renderStand({ user: buildUser({ notifyUpdates: true }) });
+    const { adapters } = await renderWithFavorites({ user: buildUser({ notifyUpdates: true }) });
 
-    await pressControl('follow-toggle');
+    await pressByTestId('follow-toggle');
 
     expect(adapters.dialogs.requestConfirmation).not.toHaveBeenCalled();
   });

@@ -10,19 +10,14 @@ import {
   buildUser,
 } from '../support/builders';
 import { createFakeApi, dropConnection, withholdResponse } from '../support/fakeApi';
-import { advanceClock, setUpFixedClock, TODAY } from '../support/fixedClock';
-import { renderScreen } from '../support/renderScreen';
-import { returnToForeground } from './followingSupport';
-
-/** Exceeds the retry delay of a read and the throttle time of the cache's persister. */
-const SETTLE_TIME_MS = 5000;
+import { flushQueryCache, TODAY } from '../support/fixedClock';
+import { returnToForeground } from '../support/interactions';
+import { renderScreen, restartOffline } from '../support/renderScreen';
 
 const stand = buildStandDetail({
   goods: [buildGoodsItem({ name: 'Duck eggs' })],
   photos: [buildPhoto()],
 });
-
-setUpFixedClock();
 
 async function startApp({ favorites = [], plannedStands = [], detailResponse = stand }) {
   const api = createFakeApi();
@@ -30,8 +25,7 @@ async function startApp({ favorites = [], plannedStands = [], detailResponse = s
   api.setResponse('GET /plans', buildPage([{ date: TODAY, stops: plannedStands.map(createStop) }]));
   api.setResponse('GET /stands/:id', detailResponse);
   const app = await renderScreen('Profile', { api, user: buildUser() });
-  await advanceClock();
-  await advanceClock(SETTLE_TIME_MS);
+  await flushQueryCache();
   return app;
 }
 
@@ -41,11 +35,9 @@ test.each([
 ])(
   'a %s stand that was never opened shows its goods after an offline restart',
   async (_kind, lists) => {
-    const { adapters, api, unmount } = await startApp(lists);
-    unmount();
-    adapters.connectivity.setOnline(false);
+    const app = await startApp(lists);
 
-    await renderScreen('StandDetail', { params: { standId: stand.id }, adapters, api });
+    await restartOffline(app, 'StandDetail', { standId: stand.id });
 
     expect(screen.getByText('Duck eggs')).toBeOnTheScreen();
   },

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressByRole } from '../support/interactions';
 import { buildPage } from '../support/builders';
 import { buildErrorResponse, dropConnection, withholdResponse } from '../support/fakeApi';
-import { setUpFixedClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
-import { setOnline } from '../support/renderScreen';
+import { enterText, pressButton, pressByRole, setOnline } from '../support/interactions';
 import {
   buildHeldStand,
   buildHiddenStand,
@@ -12,10 +9,8 @@ import {
   buildQueuedClaim,
   buildQueuedReport,
   buildSuspendedUser,
-} from './builders';
+} from '../support/moderationBuilders';
 import { DECISION_ROUTE, getSentDecisions, renderQueue } from './renderAsModerator';
-
-setUpFixedClock();
 
 describe.each([
   ['Approve', 'held', buildHeldStand(), 'stands'],
@@ -29,7 +24,7 @@ describe.each([
 
     await pressButton(label);
 
-    expect(await getSentDecisions(api)).toEqual([
+    expect(getSentDecisions(api)).toEqual([
       { path: `/moderation/${collection}/${item.id}/${label.toLowerCase()}` },
     ]);
   });
@@ -55,7 +50,7 @@ test.each([
 
   await pressButton(label);
 
-  expect(await getSentDecisions(api)).toEqual([]);
+  expect(getSentDecisions(api)).toEqual([]);
 });
 
 test('replaces the card with a message when another moderator decided first', async () => {
@@ -105,7 +100,7 @@ test('suspends the author of an item', async () => {
 
   await pressButton('Suspend account');
 
-  expect(await getSentDecisions(api)).toEqual([
+  expect(getSentDecisions(api)).toEqual([
     { path: `/moderation/users/${item.author.id}/suspend`, reason: 'Repeated spam.' },
   ]);
 });
@@ -126,7 +121,7 @@ describe('Reject', () => {
 
     await pressButton('Reject stand');
 
-    expect(await getSentDecisions(api)).toEqual([{ path, reason: 'This is a private home.' }]);
+    expect(getSentDecisions(api)).toEqual([{ path, reason: 'This is a private home.' }]);
   });
 
   test('sends a typed reason', async () => {
@@ -135,7 +130,7 @@ describe('Reject', () => {
 
     await pressButton('Reject stand');
 
-    expect(await getSentDecisions(api)).toEqual([{ path, reason: 'It is a supermarket.' }]);
+    expect(getSentDecisions(api)).toEqual([{ path, reason: 'It is a supermarket.' }]);
   });
 
   test('requires a reason', async () => {

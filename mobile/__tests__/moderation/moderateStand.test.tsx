@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressByRole } from '../support/interactions';
 import { buildPage, buildStand } from '../support/builders';
 import { createFakeApi, withholdResponse } from '../support/fakeApi';
-import { setUpFixedClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
-import { buildHiddenStand, buildMember, buildModerationStand } from './builders';
+import { enterText, pressButton, pressByRole } from '../support/interactions';
+import { buildHiddenStand, buildMember, buildModerationStand } from '../support/moderationBuilders';
 import { getSentDecisions, renderAsModerator } from './renderAsModerator';
-
-setUpFixedClock();
 
 function renderTools(stand, api = createFakeApi()) {
   api.setResponse('GET /moderation/stands/:id', stand);
@@ -26,7 +22,7 @@ test('hides a stand with a reason', async () => {
 
   await hideStand('Closed.');
 
-  expect(await getSentDecisions(api)).toEqual([
+  expect(getSentDecisions(api)).toEqual([
     { path: `/moderation/stands/${stand.id}/hide`, reason: 'Closed.' },
   ]);
 });
@@ -60,7 +56,7 @@ test('merges into the chosen stand', async () => {
 
   await pressButton('Merge stands');
 
-  expect(await getSentDecisions(api)).toEqual([
+  expect(getSentDecisions(api)).toEqual([
     { path: `/moderation/stands/${stand.id}/merge`, targetStandId: target.id },
   ]);
 });
@@ -74,7 +70,7 @@ test('revokes ownership with a reason', async () => {
 
   await pressButton('Revoke ownership');
 
-  expect(await getSentDecisions(api)).toEqual([
+  expect(getSentDecisions(api)).toEqual([
     {
       path: `/moderation/stands/${stand.id}/revoke-owner`,
       userId: owner.id,

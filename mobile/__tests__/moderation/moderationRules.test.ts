@@ -10,7 +10,7 @@ import {
   buildMember,
   buildModerationStand,
   buildQueuedReport,
-} from './builders';
+} from '../support/moderationBuilders';
 
 test.each([
   ['stand', 'stands'],

@@ -1,17 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildPhoto, buildUser } from '../support/builders';
-import { advanceClock, setUpFixedClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
-import { renderScreen, setOnline } from '../support/renderScreen';
+import { pressButton, scrollToEnd, setOnline } from '../support/interactions';
 import {
   buildHeldStand,
   buildModerationStand,
   buildQueuedClaim,
   buildQueuedReport,
-} from './builders';
+} from '../support/moderationBuilders';
+import { renderScreen } from '../support/renderScreen';
 import { renderQueue } from './renderAsModerator';
-
-setUpFixedClock();
 
 test('shows a visitor no queue', async () => {
   await renderScreen('ModeratorQueue', { user: buildUser() });
@@ -85,8 +82,7 @@ describe('with 200 items', () => {
   test('requests the next page at the end of the list', async () => {
     const { api } = await renderQueue('held', items);
 
-    fireEvent(screen.getByTestId('queue-list'), 'endReached');
-    await advanceClock();
+    await scrollToEnd('queue-list');
 
     const cursors = api.getRequests('GET /moderation/held').map(({ query }) => query.cursor);
     expect(cursors).toEqual([undefined, '50']);

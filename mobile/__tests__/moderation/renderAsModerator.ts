@@ -1,17 +1,13 @@
-import { pressByRole } from '../support/interactions';
 import { buildPage, buildUser } from '../support/builders';
 import { createFakeApi } from '../support/fakeApi';
-import { advanceClock } from '../support/fixedClock';
+import { pressByRole } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
 
 export const DECISION_ROUTE = 'POST /moderation/.+';
 const EMPTY_COUNTS = { held: 0, claims: 0, reports: 0, hidden: 0, suspended: 0 };
 
-/** It needs the fixed clock. */
-export async function renderAsModerator(name, options) {
-  const app = await renderScreen(name, { user: buildUser({ role: 'moderator' }), ...options });
-  await advanceClock();
-  return app;
+export function renderAsModerator(name, options) {
+  return renderScreen(name, { user: buildUser({ role: 'moderator' }), ...options });
 }
 
 /** Opens the tab `queueName`, whose `items` the API serves in pages. */
@@ -27,7 +23,6 @@ export async function renderQueue(queueName, items) {
   return app;
 }
 
-export async function getSentDecisions(api) {
-  await advanceClock();
+export function getSentDecisions(api) {
   return api.getRequests(DECISION_ROUTE).map(({ path, body }) => ({ path, ...body }));
 }

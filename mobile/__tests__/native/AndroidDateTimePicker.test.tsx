@@ -29,13 +29,13 @@ function getDialogOptions() {
 
 beforeEach(() => jest.clearAllMocks());
 
-it('opens the dialog at the initial value', () => {
+test('opens the dialog at the initial value', () => {
   render(buildPicker());
 
   expect(getDialogOptions()).toMatchObject({ mode: 'time', value: INITIAL_VALUE });
 });
 
-it('does not reset the dialog when its parent renders again', () => {
+test('does not reset the dialog when its parent renders again', () => {
   render(buildPicker());
 
   screen.rerender(buildPicker({ initialValue: new Date() }));
@@ -43,7 +43,7 @@ it('does not reset the dialog when its parent renders again', () => {
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
 });
 
-it('passes the selected value to the latest onConfirm', () => {
+test('passes the selected value to the latest onConfirm', () => {
   const onConfirm = jest.fn();
   render(buildPicker());
   screen.rerender(buildPicker({ onConfirm }));
@@ -53,7 +53,7 @@ it('passes the selected value to the latest onConfirm', () => {
   expect(onConfirm).toHaveBeenCalledWith(SELECTED_VALUE);
 });
 
-it('cancels when the user dismisses the dialog', () => {
+test('cancels when the user dismisses the dialog', () => {
   const onCancel = jest.fn();
   render(buildPicker({ onCancel }));
 
@@ -62,7 +62,7 @@ it('cancels when the user dismisses the dialog', () => {
   expect(onCancel).toHaveBeenCalledTimes(1);
 });
 
-it('closes the dialog when it unmounts', () => {
+test('closes the dialog when it unmounts', () => {
   render(buildPicker());
 
   screen.unmount();
@@ -70,7 +70,7 @@ it('closes the dialog when it unmounts', () => {
   expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('time');
 });
 
-it('ignores the dismissal that unmounting causes', () => {
+test('ignores the dismissal that unmounting causes', () => {
   const onCancel = jest.fn();
   render(buildPicker({ onCancel }));
 

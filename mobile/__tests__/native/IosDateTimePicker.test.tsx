@@ -20,7 +20,7 @@ function renderPicker() {
   return callbacks;
 }
 
-it('confirms the initial value when nothing was changed', () => {
+test('confirms the initial value when nothing was changed', () => {
   const { onConfirm } = renderPicker();
 
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
@@ -28,7 +28,7 @@ it('confirms the initial value when nothing was changed', () => {
   expect(onConfirm).toHaveBeenCalledWith(INITIAL_VALUE);
 });
 
-it('confirms the selected value once, on Done', () => {
+test('confirms the selected value once, on Done', () => {
   const { onConfirm } = renderPicker();
 
   fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, SELECTED_VALUE);
@@ -37,7 +37,7 @@ it('confirms the selected value once, on Done', () => {
   expect(onConfirm.mock.calls).toEqual([[SELECTED_VALUE]]);
 });
 
-it('cancels on Cancel', () => {
+test('cancels on Cancel', () => {
   const { onCancel } = renderPicker();
 
   fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
@@ -45,7 +45,7 @@ it('cancels on Cancel', () => {
   expect(onCancel).toHaveBeenCalledTimes(1);
 });
 
-it("follows the app's color scheme", () => {
+test("follows the app's color scheme", () => {
   renderPicker();
 
   expect(screen.getByTestId('date-time-picker')).toHaveProp('themeVariant', 'dark');

@@ -1,11 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { MapMarker } from '../../src/adapters/native/MapMarker';
+import { describePlatform } from '../support/describePlatform';
 import { markerMethods } from './mocks/reactNativeMaps';
-import { describePlatform } from './platformSuites';
 
 jest.mock('react-native-maps', () => require('./mocks/reactNativeMaps'));
-jest.useFakeTimers();
 
 function buildMarker(props = {}) {
   return (
@@ -26,7 +25,7 @@ function runTimers() {
   act(() => jest.runOnlyPendingTimers());
 }
 
-it('is a labelled button when it has onPress', () => {
+test('is a labelled button when it has onPress', () => {
   const onPress = jest.fn();
   render(buildMarker({ onPress }));
 
@@ -35,13 +34,13 @@ it('is a labelled button when it has onPress', () => {
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
-it('is draggable when it has onDragEnd', () => {
+test('is draggable when it has onDragEnd', () => {
   render(buildMarker({ onDragEnd: jest.fn() }));
 
   expect(screen.getByTestId('marker')).toHaveProp('draggable', true);
 });
 
-it('reports the coordinates at the end of a drag', () => {
+test('reports the coordinates at the end of a drag', () => {
   const onDragEnd = jest.fn();
   render(buildMarker({ onDragEnd }));
 
@@ -52,7 +51,7 @@ it('reports the coordinates at the end of a drag', () => {
   expect(onDragEnd).toHaveBeenCalledWith({ lat: 45, lng: -71 });
 });
 
-it.each([
+test.each([
   { anchor: 'bottom', expected: { anchor: { y: 1 }, centerOffset: { y: -24 } } },
   { anchor: 'center', expected: { anchor: { y: 0.5 }, centerOffset: { y: 0 } } },
 ])('positions the $anchor of its content at the coordinates', ({ anchor, expected }) => {
@@ -72,18 +71,18 @@ describePlatform('android', () => {
     markerMethods.redraw.mockClear();
   });
 
-  it('stops tracking view changes once it is drawn', () => {
+  test('stops tracking view changes once it is drawn', () => {
     expect(screen.getByTestId('marker')).toHaveProp('tracksViewChanges', false);
   });
 
-  it('redraws when appearanceKey changes', () => {
+  test('redraws when appearanceKey changes', () => {
     screen.rerender(buildMarker({ appearanceKey: 'eggs-selected' }));
     runTimers();
 
     expect(markerMethods.redraw).toHaveBeenCalledTimes(1);
   });
 
-  it('does not redraw when another prop changes', () => {
+  test('does not redraw when another prop changes', () => {
     screen.rerender(buildMarker({ zIndex: 2 }));
     runTimers();
 

@@ -9,7 +9,7 @@ const POINTS = [
   { lat: 45, lng: -71 },
 ];
 
-it('draws the points in order', () => {
+test('draws the points in order', () => {
   render(<MapPolyline points={POINTS} color="teal" />);
 
   expect(screen.getByTestId('polyline')).toHaveProp('coordinates', [
@@ -18,7 +18,7 @@ it('draws the points in order', () => {
   ]);
 });
 
-it("gives the dash pattern in the platform's unit", () => {
+test("gives the dash pattern in the platform's unit", () => {
   jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
 
   render(<MapPolyline points={POINTS} color="teal" />);

@@ -2,8 +2,8 @@ import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { GOOGLE_MAP_STYLES } from '../../src/adapters/native/googleMapStyles';
 import { MapView } from '../../src/adapters/native/MapView';
+import { describePlatform } from '../support/describePlatform';
 import { mapMethods } from './mocks/reactNativeMaps';
-import { describePlatform } from './platformSuites';
 
 jest.mock('react-native-maps', () => require('./mocks/reactNativeMaps'));
 
@@ -45,7 +45,7 @@ beforeEach(() => {
 });
 
 describe('onBoundsChange', () => {
-  it('receives the visible area once the map is ready', async () => {
+  test('receives the visible area once the map is ready', async () => {
     const onBoundsChange = jest.fn();
     renderMap({ onBoundsChange });
 
@@ -54,7 +54,7 @@ describe('onBoundsChange', () => {
     expect(onBoundsChange.mock.calls).toEqual([[[-73, 43, -71, 46]]]);
   });
 
-  it('is not called while the map has no size', async () => {
+  test('is not called while the map has no size', async () => {
     const onBoundsChange = jest.fn();
     renderMap({ onBoundsChange });
 
@@ -64,7 +64,7 @@ describe('onBoundsChange', () => {
     expect(onBoundsChange).not.toHaveBeenCalled();
   });
 
-  it.each([
+  test.each([
     {
       title: 'the new area after a camera move',
       visible: [-80, 40, -79, 41],
@@ -91,7 +91,7 @@ describe('onBoundsChange', () => {
     expect(onBoundsChange).toHaveBeenLastCalledWith(expected);
   });
 
-  it('is not called when the native view has been removed', async () => {
+  test('is not called when the native view has been removed', async () => {
     const onBoundsChange = jest.fn();
     mapMethods.getMapBoundaries.mockRejectedValue(new Error('map view is null'));
     renderMap({ onBoundsChange });
@@ -103,7 +103,7 @@ describe('onBoundsChange', () => {
 });
 
 describe('showBounds', () => {
-  it('centers an area that crosses the antimeridian', async () => {
+  test('centers an area that crosses the antimeridian', async () => {
     const map = renderMap();
     await finishLoading();
 
@@ -115,7 +115,7 @@ describe('showBounds', () => {
     );
   });
 
-  it('defers the camera move until the map is ready', async () => {
+  test('defers the camera move until the map is ready', async () => {
     const map = renderMap();
 
     map.showBounds([-80, 40, -78, 42]);
@@ -128,7 +128,7 @@ describe('showBounds', () => {
 });
 
 describe('onPress', () => {
-  it('receives the coordinates of a tap on the map', async () => {
+  test('receives the coordinates of a tap on the map', async () => {
     const onPress = jest.fn();
     renderMap({ onPress });
 
@@ -137,7 +137,7 @@ describe('onPress', () => {
     expect(onPress).toHaveBeenCalledWith({ lat: 44, lng: -72 });
   });
 
-  it('is not called for a tap on a marker', async () => {
+  test('is not called for a tap on a marker', async () => {
     const onPress = jest.fn();
     renderMap({ onPress });
 
@@ -147,7 +147,7 @@ describe('onPress', () => {
   });
 });
 
-it.each([
+test.each([
   'rotateEnabled',
   'pitchEnabled',
   'toolbarEnabled',
@@ -159,7 +159,7 @@ it.each([
   expect(screen.getByTestId('map')).toHaveProp(propName, false);
 });
 
-it('disables panning and zooming when it is not interactive', () => {
+test('disables panning and zooming when it is not interactive', () => {
   renderMap({ isInteractive: false });
 
   expect(screen.getByTestId('map').props).toMatchObject({
@@ -169,7 +169,7 @@ it('disables panning and zooming when it is not interactive', () => {
 });
 
 describePlatform('android', () => {
-  it('applies the dark Google Maps style', () => {
+  test('applies the dark Google Maps style', () => {
     renderMap({ colorScheme: 'dark' });
 
     expect(screen.getByTestId('map')).toHaveProp('customMapStyle', GOOGLE_MAP_STYLES.dark);
@@ -177,7 +177,7 @@ describePlatform('android', () => {
 });
 
 describePlatform('ios', () => {
-  it('applies the dark Apple Maps appearance', () => {
+  test('applies the dark Apple Maps appearance', () => {
     renderMap({ colorScheme: 'dark' });
 
     expect(screen.getByTestId('map')).toHaveProp('userInterfaceStyle', 'dark');

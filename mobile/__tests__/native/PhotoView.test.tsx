@@ -11,19 +11,19 @@ function renderPhoto(props = {}) {
   return screen.getByRole('image', { name: 'Tomatoes' });
 }
 
-it('caches a public photo', () => {
+test('caches a public photo', () => {
   expect(renderPhoto()).toHaveProp('cachePolicy', 'memory-disk');
 });
 
-it('sends the headers of a non-public photo', () => {
+test('sends the headers of a non-public photo', () => {
   expect(renderPhoto({ headers: HEADERS })).toHaveProp('source', { uri: URI, headers: HEADERS });
 });
 
-it('does not cache a non-public photo', () => {
+test('does not cache a non-public photo', () => {
   expect(renderPhoto({ headers: HEADERS })).toHaveProp('cachePolicy', 'none');
 });
 
-it('reports a load failure', () => {
+test('reports a load failure', () => {
   const onError = jest.fn();
 
   fireEvent(renderPhoto({ onError }), 'error', { error: 'status 404' });

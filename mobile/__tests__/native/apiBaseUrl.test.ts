@@ -6,7 +6,7 @@ afterEach(() => {
   delete process.env.EXPO_PUBLIC_API_URL;
 });
 
-it.each(['localhost', '10.0.2.2', '192.168.1.20'])(
+test.each(['localhost', '10.0.2.2', '192.168.1.20'])(
   'uses the Metro host %s in a debug build',
   (host) => {
     jest.spyOn(NativeModules.SourceCode, 'getConstants').mockReturnValue({
@@ -17,7 +17,7 @@ it.each(['localhost', '10.0.2.2', '192.168.1.20'])(
   },
 );
 
-it('uses EXPO_PUBLIC_API_URL without its trailing slash in a release build', () => {
+test('uses EXPO_PUBLIC_API_URL without its trailing slash in a release build', () => {
   jest.replaceProperty(globalThis, '__DEV__', false);
   process.env.EXPO_PUBLIC_API_URL = 'https://api.wayside.example/';
 

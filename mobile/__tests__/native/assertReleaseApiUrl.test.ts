@@ -1,13 +1,13 @@
 import { assertReleaseApiUrl } from '../../scripts/assertReleaseApiUrl';
 
-it.each(['https://api.wayside.example', 'https://wayside.example:8443/api/'])(
+test.each(['https://api.wayside.example', 'https://wayside.example:8443/api/'])(
   'accepts %s',
   (apiUrl) => {
     expect(() => assertReleaseApiUrl(apiUrl)).not.toThrow();
   },
 );
 
-it.each([
+test.each([
   undefined,
   '',
   'api.wayside.example',

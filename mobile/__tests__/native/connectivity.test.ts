@@ -13,7 +13,6 @@ const CONNECTED_STATE = { type: 'cellular', isConnected: true };
 const DISCONNECTED_STATE = { type: 'none', isConnected: false };
 const ONLINE_POLL_INTERVAL_MS = 60_000;
 
-jest.useFakeTimers();
 const fetchMock = jest.spyOn(globalThis, 'fetch');
 
 async function startMonitoring() {
@@ -34,14 +33,14 @@ beforeEach(() => {
   NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue(CONNECTED_STATE);
 });
 
-it("requests only the API's health route", async () => {
+test("requests only the API's health route", async () => {
   await startMonitoring();
 
   const urls = new Set(fetchMock.mock.calls.map(([url]) => url));
   expect([...urls]).toEqual(['https://api.wayside.example/health']);
 });
 
-it('reports nothing until the first health check finishes', async () => {
+test('reports nothing until the first health check finishes', async () => {
   fetchMock.mockReturnValue(new Promise(() => {}));
 
   const { listener } = await startMonitoring();
@@ -49,7 +48,7 @@ it('reports nothing until the first health check finishes', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-it('reports online once while the API stays healthy', async () => {
+test('reports online once while the API stays healthy', async () => {
   const { listener } = await startMonitoring();
 
   await jest.advanceTimersByTimeAsync(ONLINE_POLL_INTERVAL_MS);
@@ -57,7 +56,7 @@ it('reports online once while the API stays healthy', async () => {
   expect(listener.mock.calls).toEqual([[true]]);
 });
 
-it('reports offline when the API answers 503', async () => {
+test('reports offline when the API returns 503', async () => {
   fetchMock.mockResolvedValue({ status: 503 });
 
   const { listener } = await startMonitoring();
@@ -65,7 +64,7 @@ it('reports offline when the API answers 503', async () => {
   expect(listener.mock.calls).toEqual([[false]]);
 });
 
-it('reports offline when the health check cannot connect', async () => {
+test('reports offline when the health check cannot connect', async () => {
   fetchMock.mockRejectedValue(new TypeError('fetch failed'));
 
   const { listener } = await startMonitoring();
@@ -73,7 +72,7 @@ it('reports offline when the health check cannot connect', async () => {
   expect(listener.mock.calls).toEqual([[false]]);
 });
 
-it('reports offline when the network disconnects', async () => {
+test('reports offline when the network disconnects', async () => {
   const { listener } = await startMonitoring();
 
   emitNetworkState(DISCONNECTED_STATE);
@@ -81,7 +80,7 @@ it('reports offline when the network disconnects', async () => {
   expect(listener).toHaveBeenLastCalledWith(false);
 });
 
-it('returns to online when the system reports no internet but the API answers', async () => {
+test('returns to online when the system reports no internet but the API responds', async () => {
   const { listener } = await startMonitoring();
 
   emitNetworkState({ ...CONNECTED_STATE, isInternetReachable: false });
@@ -90,7 +89,7 @@ it('returns to online when the system reports no internet but the API answers', 
   expect(listener).toHaveBeenLastCalledWith(true);
 });
 
-it('reads the network state again when the app becomes active', async () => {
+test('reads the network state again when the app becomes active', async () => {
   const { listener } = await startMonitoring();
   NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue(DISCONNECTED_STATE);
 
@@ -101,7 +100,7 @@ it('reads the network state again when the app becomes active', async () => {
   expect(listener).toHaveBeenLastCalledWith(false);
 });
 
-it('gives a later listener the known state', async () => {
+test('gives a later listener the known state', async () => {
   const { connectivity } = await startMonitoring();
   const laterListener = jest.fn();
 
@@ -110,7 +109,7 @@ it('gives a later listener the known state', async () => {
   expect(laterListener.mock.calls).toEqual([[true]]);
 });
 
-it('stops calling a removed listener', async () => {
+test('stops calling a removed listener', async () => {
   const { listener, removeListener } = await startMonitoring();
 
   removeListener();

@@ -15,7 +15,7 @@ function openDialog(options = {}) {
   return { result, onDismiss, getButton: (label) => buttons.find(({ text }) => text === label) };
 }
 
-it.each([
+test.each([
   [true, 'Discard'],
   [false, 'Keep editing'],
 ])('resolves to %s when the user presses %s', async (expected, label) => {
@@ -26,7 +26,7 @@ it.each([
   expect(await result).toBe(expected);
 });
 
-it('resolves to false when the dialog is dismissed', async () => {
+test('resolves to false when the dialog is dismissed', async () => {
   const { result, onDismiss } = openDialog();
 
   onDismiss();
@@ -34,7 +34,7 @@ it('resolves to false when the dialog is dismissed', async () => {
   expect(await result).toBe(false);
 });
 
-it('styles a destructive confirmation', () => {
+test('styles a destructive confirmation', () => {
   const { getButton } = openDialog({ isDestructive: true });
 
   expect(getButton('Discard').style).toBe('destructive');

@@ -1,29 +1,29 @@
 import { Linking } from 'react-native';
 import { externalLinks } from '../../src/adapters/native/externalLinks';
-import { describePlatform } from './platformSuites';
+import { describePlatform } from '../support/describePlatform';
 
 const DESTINATION = { lat: 44.3, lng: -72.1, name: 'Eggs & Honey (North)' };
 
-it('opens a URL', async () => {
+test('opens a URL', async () => {
   await externalLinks.openUrl('https://api.wayside.example/privacy');
 
   expect(Linking.openURL).toHaveBeenLastCalledWith('https://api.wayside.example/privacy');
 });
 
-it("opens the app's settings", async () => {
+test("opens the app's settings", async () => {
   await externalLinks.openAppSettings();
 
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
-it('rejects when no app can show directions', async () => {
+test('rejects when no app can show directions', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('Could not open URL'));
 
   await expect(externalLinks.openDirections(DESTINATION)).rejects.toThrow('Could not open URL');
 });
 
 describePlatform('ios', () => {
-  it('opens driving directions in Apple Maps', async () => {
+  test('opens driving directions in Apple Maps', async () => {
     await externalLinks.openDirections(DESTINATION);
 
     expect(Linking.openURL).toHaveBeenLastCalledWith(
@@ -33,7 +33,7 @@ describePlatform('ios', () => {
 });
 
 describePlatform('android', () => {
-  it('opens a geo URI with the escaped name as its label', async () => {
+  test('opens a geo URI with the escaped name as its label', async () => {
     await externalLinks.openDirections(DESTINATION);
 
     expect(Linking.openURL).toHaveBeenLastCalledWith(

@@ -11,13 +11,13 @@ beforeEach(() => {
   contentsByUri.set(SOURCE_URI, 'new bytes');
 });
 
-it('copies a file into the document directory', async () => {
+test('copies a file into the document directory', async () => {
   await fileStorage.saveFile(SOURCE_URI, 'photo.jpg');
 
   expect(contentsByUri.get(STORED_URI)).toBe('new bytes');
 });
 
-it('replaces a file with the same name', async () => {
+test('replaces a file with the same name', async () => {
   contentsByUri.set(STORED_URI, 'old bytes');
 
   await fileStorage.saveFile(SOURCE_URI, 'photo.jpg');
@@ -25,17 +25,17 @@ it('replaces a file with the same name', async () => {
   expect(contentsByUri.get(STORED_URI)).toBe('new bytes');
 });
 
-it('rejects when the source is missing', async () => {
+test('rejects when the source is missing', async () => {
   await expect(fileStorage.saveFile('file:///missing.jpg', 'photo.jpg')).rejects.toThrow(
     'does not exist',
   );
 });
 
-it('resolves a file name to its URI', () => {
+test('resolves a file name to its URI', () => {
   expect(fileStorage.getFileUri('photo.jpg')).toBe(STORED_URI);
 });
 
-it('deletes a stored file', async () => {
+test('deletes a stored file', async () => {
   contentsByUri.set(STORED_URI, 'old bytes');
 
   await fileStorage.deleteFile('photo.jpg');
@@ -43,6 +43,6 @@ it('deletes a stored file', async () => {
   expect(contentsByUri.has(STORED_URI)).toBe(false);
 });
 
-it('ignores the deletion of a missing file', async () => {
+test('ignores the deletion of a missing file', async () => {
   await expect(fileStorage.deleteFile('missing.jpg')).resolves.toBeUndefined();
 });

@@ -23,7 +23,7 @@ function mockUpload({ progress, ...response } = {}) {
   });
 }
 
-it('sends the stored file as a cancellable multipart request in the foreground', async () => {
+test('sends the stored file as a cancellable multipart request in the foreground', async () => {
   mockUpload();
   const request = buildRequest();
 
@@ -43,7 +43,7 @@ it('sends the stored file as a cancellable multipart request in the foreground',
   );
 });
 
-it('resolves for an error status', async () => {
+test('resolves for an error status', async () => {
   mockUpload({ status: 415, body: 'unsupported' });
 
   const response = await fileUploader.uploadFile(buildRequest());
@@ -51,7 +51,7 @@ it('resolves for an error status', async () => {
   expect(response).toEqual({ status: 415, retryAfter: null, bodyText: 'unsupported' });
 });
 
-it.each(['Retry-After', 'retry-after'])('reads the %s header', async (headerName) => {
+test.each(['Retry-After', 'retry-after'])('reads the %s header', async (headerName) => {
   mockUpload({ status: 429, headers: { [headerName]: '30' } });
 
   const response = await fileUploader.uploadFile(buildRequest());
@@ -59,7 +59,7 @@ it.each(['Retry-After', 'retry-after'])('reads the %s header', async (headerName
   expect(response.retryAfter).toBe('30');
 });
 
-it('reports progress as a fraction', async () => {
+test('reports progress as a fraction', async () => {
   mockUpload({ progress: { bytesSent: 50, totalBytes: 200 } });
   const request = buildRequest();
 
@@ -68,7 +68,7 @@ it('reports progress as a fraction', async () => {
   expect(request.onProgress).toHaveBeenCalledWith(0.25);
 });
 
-it('reports no progress while the total is unknown', async () => {
+test('reports no progress while the total is unknown', async () => {
   mockUpload({ progress: { bytesSent: 50, totalBytes: -1 } });
   const request = buildRequest();
 
@@ -77,7 +77,7 @@ it('reports no progress while the total is unknown', async () => {
   expect(request.onProgress).not.toHaveBeenCalled();
 });
 
-it('rejects on a network failure', async () => {
+test('rejects on a network failure', async () => {
   uploadMock.mockRejectedValue(new Error('Unable to upload'));
 
   await expect(fileUploader.uploadFile(buildRequest())).rejects.toThrow('Unable to upload');

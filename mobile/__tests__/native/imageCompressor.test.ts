@@ -41,7 +41,7 @@ function mockDecodedImage({ saveError, ...decodedSize }) {
   return liveObjects;
 }
 
-it('scales a landscape photo to a JPEG of the maximum width', async () => {
+test('scales a landscape photo to a JPEG of the maximum width', async () => {
   mockDecodedImage({ width: 4000, height: 3000 });
 
   const result = await imageCompressor.compressImage(IMAGE, 1600);
@@ -49,7 +49,7 @@ it('scales a landscape photo to a JPEG of the maximum width', async () => {
   expect(result).toEqual({ uri: 'file:///output.jpeg', width: 1600, height: 1200 });
 });
 
-it('limits the height when the EXIF orientation swaps the sides', async () => {
+test('limits the height when the EXIF orientation swaps the sides', async () => {
   mockDecodedImage({ width: 3000, height: 4000 });
 
   const result = await imageCompressor.compressImage(IMAGE, 1600);
@@ -57,7 +57,7 @@ it('limits the height when the EXIF orientation swaps the sides', async () => {
   expect(result).toMatchObject({ width: 1200, height: 1600 });
 });
 
-it('converts a small photo without enlarging it', async () => {
+test('converts a small photo without enlarging it', async () => {
   mockDecodedImage({ width: 800, height: 600 });
 
   const result = await imageCompressor.compressImage({ ...IMAGE, width: 800, height: 600 }, 1600);
@@ -65,7 +65,7 @@ it('converts a small photo without enlarging it', async () => {
   expect(result).toEqual({ uri: 'file:///output.jpeg', width: 800, height: 600 });
 });
 
-it('releases the native bitmaps when saving fails', async () => {
+test('releases the native bitmaps when saving fails', async () => {
   const saveError = new Error('No space left on device');
   const liveObjects = mockDecodedImage({ width: 4000, height: 3000, saveError });
 

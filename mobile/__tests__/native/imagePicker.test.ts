@@ -1,7 +1,7 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 import { imagePicker } from '../../src/adapters/native/imagePicker';
-import { describePlatform } from './platformSuites';
+import { describePlatform } from '../support/describePlatform';
 
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('react-native-image-picker', () => ({
@@ -12,6 +12,13 @@ jest.mock('react-native-image-picker', () => ({
 const CAMERA_IMAGE = { uri: 'file:///camera.jpg', width: 4000, height: 3000 };
 const LIBRARY_IMAGE = { uri: 'file:///library.jpg', width: 800, height: 600 };
 
+/** Also runs the timer with which the adapter waits for the iOS picker to close. */
+async function pickImage(source) {
+  const resultPromise = imagePicker.pickImage(source);
+  await jest.runAllTimersAsync();
+  return resultPromise;
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   request.mockResolvedValue('granted');
@@ -19,26 +26,26 @@ beforeEach(() => {
   launchImageLibrary.mockResolvedValue({ assets: [{ ...LIBRARY_IMAGE, fileSize: 1234 }] });
 });
 
-it.each([
+test.each([
   ['camera', CAMERA_IMAGE],
   ['library', LIBRARY_IMAGE],
 ])('returns the image from the %s with its size', async (source, image) => {
-  expect(await imagePicker.pickImage(source)).toEqual({ status: 'picked', image, byteCount: 1234 });
+  expect(await pickImage(source)).toEqual({ status: 'picked', image, byteCount: 1234 });
 });
 
-it('requests the original without resizing', async () => {
-  await imagePicker.pickImage('library');
+test('requests the original without resizing', async () => {
+  await pickImage('library');
 
   expect(launchImageLibrary).toHaveBeenCalledWith({ mediaType: 'photo' });
 });
 
-it('requests no permission for the library', async () => {
-  await imagePicker.pickImage('library');
+test('requests no permission for the library', async () => {
+  await pickImage('library');
 
   expect(request).not.toHaveBeenCalled();
 });
 
-it.each([
+test.each([
   [{ didCancel: true }, 'cancelled'],
   [{ errorCode: 'permission' }, 'denied'],
   [{ errorCode: 'camera_unavailable' }, 'failed'],
@@ -48,23 +55,23 @@ it.each([
 ])('maps the response %j to %s', async (response, status) => {
   launchCamera.mockResolvedValue(response);
 
-  expect(await imagePicker.pickImage('camera')).toEqual({ status });
+  expect(await pickImage('camera')).toEqual({ status });
 });
 
 describePlatform('ios', () => {
-  it.each([
+  test.each([
     ['blocked', 'denied'],
     ['unavailable', 'failed'],
   ])('maps the camera permission %s to %s', async (permissionStatus, status) => {
     request.mockResolvedValue(permissionStatus);
 
-    expect(await imagePicker.pickImage('camera')).toEqual({ status });
+    expect(await pickImage('camera')).toEqual({ status });
   });
 });
 
 describePlatform('android', () => {
-  it('requests no permission for the camera', async () => {
-    await imagePicker.pickImage('camera');
+  test('requests no permission for the camera', async () => {
+    await pickImage('camera');
 
     expect(request).not.toHaveBeenCalled();
   });

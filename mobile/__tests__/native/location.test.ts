@@ -1,7 +1,7 @@
 import Geolocation from '@react-native-community/geolocation';
 import { check, PERMISSIONS, request, requestMultiple } from 'react-native-permissions';
 import { location } from '../../src/adapters/native/location';
-import { describePlatform } from './platformSuites';
+import { describePlatform } from '../support/describePlatform';
 
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('@react-native-community/geolocation', () => ({
@@ -35,30 +35,30 @@ beforeEach(() => {
   );
 });
 
-it('returns the position when the user grants permission', async () => {
+test('returns the position when the user grants permission', async () => {
   expect(await location.requestPosition()).toEqual(GRANTED_RESULT);
 });
 
-it('returns denied when the user refuses permission', async () => {
+test('returns denied when the user refuses permission', async () => {
   mockPermissionResponse('blocked');
 
   expect(await location.requestPosition()).toEqual({ status: 'denied' });
 });
 
-it('returns denied when permission is revoked during the read', async () => {
+test('returns denied when permission is revoked during the read', async () => {
   failNextRead('PERMISSION_DENIED');
 
   expect(await location.requestPosition()).toEqual({ status: 'denied' });
 });
 
-it('limits the wait and the age of a cached position', async () => {
+test('limits the wait and the age of a cached position', async () => {
   await location.requestPosition();
 
   const [, , options] = Geolocation.getCurrentPosition.mock.lastCall;
   expect(options).toMatchObject({ timeout: 8_000, maximumAge: 30_000 });
 });
 
-it.each(['POSITION_UNAVAILABLE', 'TIMEOUT'])(
+test.each(['POSITION_UNAVAILABLE', 'TIMEOUT'])(
   'retries with low accuracy after %s',
   async (errorName) => {
     failNextRead(errorName);
@@ -70,7 +70,7 @@ it.each(['POSITION_UNAVAILABLE', 'TIMEOUT'])(
   },
 );
 
-it('returns unavailable when both reads fail', async () => {
+test('returns unavailable when both reads fail', async () => {
   failNextRead('TIMEOUT');
   failNextRead('TIMEOUT');
 
@@ -78,14 +78,14 @@ it('returns unavailable when both reads fail', async () => {
 });
 
 describePlatform('android', () => {
-  it('accepts approximate permission', async () => {
+  test('accepts approximate permission', async () => {
     mockPermissionResponse('granted', { fineStatus: 'denied' });
     failNextRead('POSITION_UNAVAILABLE');
 
     expect(await location.requestPosition()).toEqual(GRANTED_RESULT);
   });
 
-  it('does not ask again after approximate permission was granted', async () => {
+  test('does not ask again after approximate permission was granted', async () => {
     check.mockResolvedValue('granted');
 
     await location.requestPosition();

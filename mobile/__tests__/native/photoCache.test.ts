@@ -13,26 +13,26 @@ const URLS = ['https://api.wayside.example/photos/1/image'];
 
 beforeEach(() => jest.clearAllMocks());
 
-it('prefetches photos to the disk', async () => {
+test('prefetches photos to the disk', async () => {
   await photoCache.prefetchPhotos(URLS);
 
   expect(Image.prefetch).toHaveBeenCalledWith(URLS, 'disk');
 });
 
-it('does not prefetch an empty list', async () => {
+test('does not prefetch an empty list', async () => {
   await photoCache.prefetchPhotos([]);
 
   expect(Image.prefetch).not.toHaveBeenCalled();
 });
 
-it('evicts photos from the disk and from memory', async () => {
+test('evicts photos from the disk and from memory', async () => {
   await photoCache.evictPhotos(URLS);
 
   expect(Image.clearDiskCache).toHaveBeenCalled();
   expect(Image.clearMemoryCache).toHaveBeenCalled();
 });
 
-it('keeps the cache when there is nothing to evict', async () => {
+test('keeps the cache when there is nothing to evict', async () => {
   await photoCache.evictPhotos([]);
 
   expect(Image.clearDiskCache).not.toHaveBeenCalled();

@@ -16,13 +16,13 @@ jest.mock('expo-secure-store', () => ({
 
 beforeEach(() => mockKeychain.clear());
 
-it('returns a stored value', async () => {
+test('returns a stored value', async () => {
   await secureStorage.setItem('session', 'token');
 
   expect(await secureStorage.getItem('session')).toBe('token');
 });
 
-it('returns null for a removed value', async () => {
+test('returns null for a removed value', async () => {
   await secureStorage.setItem('session', 'token');
 
   await secureStorage.removeItem('session');
@@ -30,7 +30,7 @@ it('returns null for a removed value', async () => {
   expect(await secureStorage.getItem('session')).toBeNull();
 });
 
-it('restricts a value to this device', async () => {
+test('restricts a value to this device', async () => {
   await secureStorage.setItem('session', 'token');
 
   expect(mockKeychain.get('session').keychainAccessible).toBe(

@@ -1,16 +1,10 @@
 import { UPLOAD_STALL_TIMEOUT_MS } from '../../src/offline/writeTransport';
 import { dropConnection, withholdResponse } from '../support/fakeApi';
-import {
-  advanceTime,
-  buildPhotoUpload,
-  buildStandWrite,
-  setUpTestServices,
-  startTestServices,
-} from '../support/testServices';
+import { advanceClock } from '../support/fixedClock';
+import { buildPhotoUpload, buildStandWrite } from '../support/queuedWrites';
+import { startTestServices } from '../support/testServices';
 
 const TEN_MINUTES_MS = 600_000;
-
-setUpTestServices();
 
 let app;
 let uploadFile;
@@ -49,7 +43,7 @@ test('sends a stand and then its photo after an offline restart', async () => {
 
   app = await app.restartApp();
   app.adapters.connectivity.setOnline(true);
-  await advanceTime();
+  await advanceClock();
 
   expect(uploadCountAtStand).toBe(0);
   expect(uploadFile.mock.calls).toMatchObject([[{ fields: { standId: standWrite.stand.id } }]]);
@@ -68,22 +62,23 @@ test('keeps a draft after the first attempt and 3 retries fail', async () => {
   uploadFile.mockImplementation(dropConnection);
 
   await app.enqueueWrites(buildPhotoUpload());
-  await advanceTime(TEN_MINUTES_MS);
+  await advanceClock(TEN_MINUTES_MS);
 
-  expect([uploadFile.mock.calls.length, app.getEntries()[0].status]).toEqual([4, 'draft']);
+  expect(uploadFile).toHaveBeenCalledTimes(4);
+  expect(app.getEntries()).toMatchObject([{ status: 'draft' }]);
 });
 
 describe('a draft', () => {
   beforeEach(async () => {
     await uploadFile.withImplementation(dropConnection, async () => {
       await app.enqueueWrites(buildPhotoUpload());
-      await advanceTime(14_000);
+      await advanceClock(14_000);
     });
   });
 
   test('is uploaded at once when it is retried', async () => {
     await app.queueStore.getState().retryDraft(app.getEntries()[0].id);
-    await advanceTime();
+    await advanceClock();
 
     expect(app.getEntries()).toEqual([]);
   });
@@ -100,7 +95,7 @@ test('uses no retry while the API is unreachable', async () => {
   app.api.setResponse('GET /health', dropConnection);
 
   await app.enqueueWrites(buildPhotoUpload());
-  await advanceTime(TEN_MINUTES_MS);
+  await advanceClock(TEN_MINUTES_MS);
 
   expect(app.getEntries()).toMatchObject([{ status: 'waiting', failedUploadCount: 0 }]);
 });
@@ -109,7 +104,7 @@ test('aborts an upload after 60 seconds without progress', async () => {
   uploadFile.mockImplementation(withholdResponse);
   await app.enqueueWrites(buildPhotoUpload());
 
-  await advanceTime(UPLOAD_STALL_TIMEOUT_MS);
+  await advanceClock(UPLOAD_STALL_TIMEOUT_MS);
 
   expect(uploadFile.mock.calls[0][0].signal.aborted).toBe(true);
 });
@@ -119,9 +114,9 @@ test('continues a slow upload that makes progress', async () => {
   await app.enqueueWrites(buildPhotoUpload());
   const [{ onProgress, signal }] = uploadFile.mock.calls[0];
 
-  await advanceTime(UPLOAD_STALL_TIMEOUT_MS - 1);
+  await advanceClock(UPLOAD_STALL_TIMEOUT_MS - 1);
   onProgress(0.5);
-  await advanceTime(UPLOAD_STALL_TIMEOUT_MS - 1);
+  await advanceClock(UPLOAD_STALL_TIMEOUT_MS - 1);
 
   expect(signal.aborted).toBe(false);
 });

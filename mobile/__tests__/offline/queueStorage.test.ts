@@ -1,12 +1,7 @@
 import { getQueueKey, QUERY_CACHE_KEY } from '../../src/offline/storageKeys';
-import {
-  advanceTime,
-  buildStandWrite,
-  setUpTestServices,
-  startTestServices,
-} from '../support/testServices';
-
-setUpTestServices();
+import { flushQueryCache } from '../support/fixedClock';
+import { buildStandWrite } from '../support/queuedWrites';
+import { startTestServices } from '../support/testServices';
 
 let app;
 let storage;
@@ -15,7 +10,7 @@ beforeEach(async () => {
   app = await startTestServices();
   storage = app.adapters.keyValueStorage;
   app.adapters.connectivity.setOnline(false);
-  await advanceTime(5000);
+  await flushQueryCache();
 });
 
 test('opens a queue stored in format version 1', async () => {
@@ -48,11 +43,13 @@ test('keeps the queue when the read cache is corrupt', async () => {
 });
 
 test('removes the read cache to store a write when storage is full', async () => {
+  await storage.setItem(QUERY_CACHE_KEY, '{}');
   jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('database or disk is full'));
 
   await app.enqueueWrites(buildStandWrite());
 
-  expect([app.getEntries().length, await storage.getItem(QUERY_CACHE_KEY)]).toEqual([1, null]);
+  expect(app.getEntries()).toHaveLength(1);
+  expect(await storage.getItem(QUERY_CACHE_KEY)).toBeNull();
 });
 
 test('rejects a write that cannot be persisted and leaves it out of the queue', async () => {
@@ -64,7 +61,8 @@ test('rejects a write that cannot be persisted and leaves it out of the queue', 
 });
 
 test('keeps both of two writes that are enqueued concurrently', async () => {
-  await Promise.all([app.enqueueWrites(buildStandWrite()), app.enqueueWrites(buildStandWrite())]);
+  const { enqueueWrites } = app.queueStore.getState();
+  await Promise.all([enqueueWrites([buildStandWrite()]), enqueueWrites([buildStandWrite()])]);
 
   app = await app.restartApp();
 

@@ -5,11 +5,8 @@ import { QUERY_CACHE_KEY } from '../../src/offline/storageKeys';
 import { getStandQuery } from '../../src/offline/viewerQueries';
 import { buildPage, buildPhoto, buildStand, buildStandDetail } from '../support/builders';
 import { dropConnection } from '../support/fakeApi';
-import { advanceTime, setUpTestServices, startTestServices } from '../support/testServices';
-
-const PERSIST_THROTTLE_MS = 2000;
-
-setUpTestServices();
+import { advanceClock, flushQueryCache } from '../support/fixedClock';
+import { startTestServices } from '../support/testServices';
 
 let app;
 
@@ -37,13 +34,13 @@ function getCachedNames() {
 }
 
 async function readStoredCache() {
-  await advanceTime(PERSIST_THROTTLE_MS);
+  await flushQueryCache();
   return app.adapters.keyValueStorage.getItem(QUERY_CACHE_KEY);
 }
 
-async function overfillCache() {
+async function exceedCacheLimit() {
   for (let index = 0; index < 80; index += 1) {
-    await advanceTime(1);
+    await advanceClock(1);
     cacheArea(
       index,
       Array.from({ length: 100 }, () => buildStand({ name: `Érablière ${index}` })),
@@ -53,7 +50,7 @@ async function overfillCache() {
 
 test('restores cached stands after 30 days', async () => {
   cacheArea('peacham', [buildStand()]);
-  await advanceTime(PERSIST_THROTTLE_MS);
+  await flushQueryCache();
 
   jest.setSystemTime(Date.now() + 30 * 86_400_000);
   app = await app.restartApp();
@@ -78,7 +75,7 @@ test('keeps storing a stand whose refetch failed', async () => {
 test('returns the newest copy of a stand that two queries fetched', async () => {
   const stand = buildStandDetail({ name: 'Old name' });
   cacheStandDetail(stand);
-  await advanceTime(1);
+  await advanceClock(1);
 
   cacheArea('peacham', [buildStand({ id: stand.id, name: 'New name' })]);
 
@@ -87,13 +84,13 @@ test('returns the newest copy of a stand that two queries fetched', async () => 
 
 describe('the size limit', () => {
   test('keeps the stored cache under 1.5 MB', async () => {
-    await overfillCache();
+    await exceedCacheLimit();
 
     expect(new TextEncoder().encode(await readStoredCache()).length).toBeLessThan(MAX_CACHE_BYTES);
   });
 
   test('evicts the oldest map area first', async () => {
-    await overfillCache();
+    await exceedCacheLimit();
 
     expect(getCachedNames()).not.toContain('Érablière 0');
     expect(getCachedNames()).toContain('Érablière 79');
@@ -104,7 +101,7 @@ describe('the size limit', () => {
     cacheFavorites([buildStand({ id: stand.id })]);
     cacheStandDetail(stand);
 
-    await overfillCache();
+    await exceedCacheLimit();
 
     expect(await readStoredCache()).toContain(stand.address);
   });
@@ -122,7 +119,7 @@ describe('a stand that the server no longer lists', () => {
     app.api.setResponse('POST /stands/availability', { unlistedStandIds: [stand.id] });
 
     app.adapters.connectivity.setOnline(true);
-    await advanceTime();
+    await advanceClock();
   });
 
   test('leaves the stored cache at the next sync', async () => {
@@ -136,15 +133,21 @@ describe('a stand that the server no longer lists', () => {
   });
 });
 
-test('removes private data and keeps map areas at sign-out', async () => {
-  cacheArea('peacham', [buildStand({ name: 'Public stand' })]);
-  cacheFavorites([buildStand({ name: 'Favorite stand' })]);
+describe('sign-out', () => {
+  beforeEach(async () => {
+    cacheArea('peacham', [buildStand({ name: 'Public stand' })]);
+    cacheFavorites([buildStand({ name: 'Favorite stand' })]);
+    await flushQueryCache();
+    await app.sessionStore.getState().endSession();
+  });
 
-  await app.sessionStore.getState().endSession();
+  test('removes the user’s data from the stored cache', async () => {
+    expect(await readStoredCache()).not.toContain('Favorite stand');
+  });
 
-  const storedCache = await readStoredCache();
-  expect(storedCache).not.toContain('Favorite stand');
-  expect(storedCache).toContain('Public stand');
+  test('keeps the map areas', async () => {
+    expect(await readStoredCache()).toContain('Public stand');
+  });
 });
 
 test('keeps a sent write in the cache when no refetch follows', async () => {

@@ -1,14 +1,10 @@
 import { REQUEST_TIMEOUT_MS } from '../../src/lib/apiClient';
 import { buildSession } from '../support/builders';
+import { createDeferred } from '../support/deferred';
 import { buildErrorResponse, dropConnection, withholdResponse } from '../support/fakeApi';
-import {
-  advanceTime,
-  buildStandWrite,
-  setUpTestServices,
-  startTestServices,
-} from '../support/testServices';
-
-setUpTestServices();
+import { advanceClock } from '../support/fixedClock';
+import { buildStandWrite } from '../support/queuedWrites';
+import { startTestServices } from '../support/testServices';
 
 let app;
 
@@ -27,7 +23,8 @@ function acceptStands() {
 test('removes a write after a 2xx response with its resource', async () => {
   await app.enqueueWrites(buildStandWrite());
 
-  expect([getSentNames().length, app.getEntries()]).toEqual([1, []]);
+  expect(getSentNames()).toHaveLength(1);
+  expect(app.getEntries()).toEqual([]);
 });
 
 test('sends nothing while offline', async () => {
@@ -43,7 +40,7 @@ test('sends oldest first on reconnect', async () => {
   await app.enqueueWrites(buildStandWrite({ name: 'First' }), buildStandWrite({ name: 'Second' }));
 
   app.adapters.connectivity.setOnline(true);
-  await advanceTime();
+  await advanceClock();
 
   expect(getSentNames()).toEqual(['First', 'Second']);
 });
@@ -59,7 +56,7 @@ test('sends one write at a time', async () => {
 test('sends the time in the queue as Queue-Delay-Seconds', async () => {
   app.adapters.connectivity.setOnline(false);
   await app.enqueueWrites(buildStandWrite());
-  await advanceTime(90_000);
+  await advanceClock(90_000);
 
   app.adapters.connectivity.setOnline(true);
 
@@ -81,16 +78,17 @@ test.each([
   await app.enqueueWrites(buildStandWrite());
 
   acceptStands();
-  await advanceTime(REQUEST_TIMEOUT_MS + 2000);
+  await advanceClock(REQUEST_TIMEOUT_MS + 2000);
 
-  expect([getSentNames().length, app.getEntries()]).toEqual([2, []]);
+  expect(getSentNames()).toHaveLength(2);
+  expect(app.getEntries()).toEqual([]);
 });
 
 test('doubles the delay after each failure', async () => {
   app.api.setResponse('POST /stands', dropConnection);
   await app.enqueueWrites(buildStandWrite());
 
-  await advanceTime(14_000);
+  await advanceClock(14_000);
 
   const requests = app.api.getRequests('POST /stands');
   expect(requests.map(({ headers }) => headers['Queue-Delay-Seconds'])).toEqual([
@@ -107,7 +105,7 @@ test('waits for Retry-After even when the connection returns earlier', async () 
 
   app.adapters.connectivity.setOnline(false);
   app.adapters.connectivity.setOnline(true);
-  await advanceTime(120_000);
+  await advanceClock(120_000);
 
   const requests = app.api.getRequests('POST /stands');
   expect(requests.map(({ headers }) => headers['Queue-Delay-Seconds'])).toEqual(['0', '120']);
@@ -147,7 +145,7 @@ describe('a 4xx rejection', () => {
   });
 
   test('drops the write and continues with the next', async () => {
-    await advanceTime(120_000);
+    await advanceClock(120_000);
 
     expect(getSentNames()).toEqual(['Refused', 'Next']);
   });
@@ -173,34 +171,36 @@ describe('a 401 response', () => {
   });
 
   test('keeps the write and pauses the queue', async () => {
-    await advanceTime(120_000);
+    await advanceClock(120_000);
 
-    expect([getSentNames().length, app.getEntries()[0].status]).toEqual([1, 'waiting']);
+    expect(getSentNames()).toHaveLength(1);
+    expect(app.getEntries()).toMatchObject([{ status: 'waiting' }]);
   });
 
   test('resumes when the same user signs in', async () => {
     const { user, startSession } = app.sessionStore.getState();
 
     await startSession(buildSession(user));
-    await advanceTime();
+    await advanceClock();
 
     expect(app.getEntries()).toEqual([]);
   });
 
   test('stays paused when another user signs in', async () => {
     await app.sessionStore.getState().startSession(buildSession());
-    await advanceTime(120_000);
+    await advanceClock(120_000);
 
     expect(getSentNames()).toHaveLength(1);
   });
 });
 
 describe('when another user signs in during a request', () => {
-  let sendResponse;
+  let firstResponse;
   let nextSession;
 
   beforeEach(async () => {
-    app.api.setResponse('POST /stands', () => new Promise((resolve) => (sendResponse = resolve)));
+    firstResponse = createDeferred();
+    app.api.setResponse('POST /stands', () => firstResponse.promise);
     await app.enqueueWrites(
       buildStandWrite({ name: 'First' }),
       buildStandWrite({ name: 'Second' }),
@@ -211,23 +211,23 @@ describe('when another user signs in during a request', () => {
   });
 
   test('the remaining write stays unsent in the first user’s queue', async () => {
-    sendResponse({ id: 'first' });
-    await advanceTime(120_000);
+    firstResponse.resolve({ id: 'first' });
+    await advanceClock(120_000);
 
     expect(getSentNames()).toEqual(['First']);
     expect(app.getEntries()).toMatchObject([{ write: { stand: { name: 'Second' } } }]);
   });
 
   test('a 401 response does not expire the new session', async () => {
-    sendResponse(buildErrorResponse('unauthenticated'));
-    await advanceTime();
+    firstResponse.resolve(buildErrorResponse('unauthenticated'));
+    await advanceClock();
 
     expect(app.sessionStore.getState().token).toBe(nextSession.token);
   });
 
   test('a rejection is not shown to the new user', async () => {
-    sendResponse(buildErrorResponse('forbidden'));
-    await advanceTime();
+    firstResponse.resolve(buildErrorResponse('forbidden'));
+    await advanceClock();
 
     expect(app.interfaceStore.getState().toast).toBeNull();
   });

@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { pressByRole } from '../support/interactions';
-import { buildGoodsItem, buildOwnedStand, buildUser } from '../support/builders';
+import { buildCheckIn, buildGoodsItem, buildOwnedStand, buildUser } from '../support/builders';
 import { buildErrorResponse } from '../support/fakeApi';
-import { NOW, setUpFixedClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
-import { renderScreen, setOnline } from '../support/renderScreen';
-import { getSentBodies, renderAsOwner } from './renderAsOwner';
+import { NOW } from '../support/fixedClock';
+import { pressButton, pressByRole, setOnline } from '../support/interactions';
+import { renderScreen } from '../support/renderScreen';
+import { renderAsOwner } from './renderAsOwner';
 
 const ITEM_ROUTE = 'PATCH /stands/:id/goods/:itemId';
-
-setUpFixedClock();
 
 function renderDashboard(standFields = {}) {
   return renderAsOwner(
@@ -48,7 +45,7 @@ test('shows correction notes', async () => {
 });
 
 test('shows recent check-ins', async () => {
-  const recentCheckIns = [{ isOpen: true, categories: ['eggs'], createdAt: NOW.toISOString() }];
+  const recentCheckIns = [buildCheckIn({ categories: ['eggs'], ageHours: 0 })];
   await renderDashboard({ recentCheckIns });
 
   expect(await screen.findByText('A visitor saw eggs just now')).toBeOnTheScreen();
@@ -68,7 +65,7 @@ describe('stock switch', () => {
 
     await pressByRole('switch', /Brown eggs/);
 
-    expect(await getSentBodies(api, ITEM_ROUTE)).toEqual([{ inStock: false }]);
+    expect(api.getRequestBodies(ITEM_ROUTE)).toEqual([{ inStock: false }]);
   });
 
   test('is marked as waiting offline', async () => {
@@ -85,7 +82,7 @@ describe('stock switch', () => {
 
     await pressButton('Undo');
 
-    expect(await getSentBodies(api, ITEM_ROUTE)).toEqual([{ inStock: false }, { inStock: true }]);
+    expect(api.getRequestBodies(ITEM_ROUTE)).toEqual([{ inStock: false }, { inStock: true }]);
   });
 
   test('returns to the server’s flag when the change is refused', async () => {
@@ -138,7 +135,7 @@ describe('restock offer', () => {
     await pressButton('Post');
     await setOnline(adapters, true);
 
-    expect(await getSentBodies(api, 'POST /stands/:id/updates')).toMatchObject([
+    expect(api.getRequestBodies('POST /stands/:id/updates')).toMatchObject([
       { text: 'Back in stock: Brown eggs and Honey' },
     ]);
   });

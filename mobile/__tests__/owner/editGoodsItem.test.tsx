@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { MAX_GOODS_ITEMS } from '@wayside/core';
-import { enterText, pressByRole } from '../support/interactions';
 import { buildGoodsItem, buildOwnedStand } from '../support/builders';
-import { setUpFixedClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
-import { setOnline } from '../support/renderScreen';
-import { getSentBodies, renderAsOwner } from './renderAsOwner';
-
-setUpFixedClock();
+import { enterText, pressButton, pressByRole, setOnline } from '../support/interactions';
+import { renderAsOwner } from './renderAsOwner';
 
 function renderExistingItem() {
   const item = buildGoodsItem();
@@ -23,7 +18,7 @@ test('adds an item', async () => {
 
   await pressButton('Save item');
 
-  expect(await getSentBodies(api, 'POST /stands/:id/goods')).toMatchObject([
+  expect(api.getRequestBodies('POST /stands/:id/goods')).toMatchObject([
     { name: 'Comb honey', category: 'honey', note: '$12', inStock: true },
   ]);
 });
@@ -61,9 +56,7 @@ test('renames an item without sending its stock flag', async () => {
 
   await pressButton('Save item');
 
-  expect(await getSentBodies(api, 'PATCH /stands/:id/goods/:itemId')).toEqual([
-    { name: 'Duck eggs' },
-  ]);
+  expect(api.getRequestBodies('PATCH /stands/:id/goods/:itemId')).toEqual([{ name: 'Duck eggs' }]);
 });
 
 test.each([
@@ -75,7 +68,7 @@ test.each([
 
   await pressButton('Remove item');
 
-  expect(await getSentBodies(api, 'DELETE /stands/:id/goods/:itemId')).toHaveLength(
+  expect(api.getRequestBodies('DELETE /stands/:id/goods/:itemId')).toHaveLength(
     expectedRequestCount,
   );
 });

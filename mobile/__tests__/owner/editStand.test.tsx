@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressByRole } from '../support/interactions';
 import { buildGoodsItem, buildOwnedStand, buildPage, buildStand } from '../support/builders';
-import { setUpFixedClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
-import { setOnline } from '../support/renderScreen';
-import { getSentBodies, renderAsOwner } from './renderAsOwner';
+import { enterText, pressButton, pressByRole, setOnline } from '../support/interactions';
+import { renderAsOwner } from './renderAsOwner';
 
 const STAND_ROUTE = 'PATCH /stands/:id';
-
-setUpFixedClock();
 
 function renderForm(standFields = {}) {
   return renderAsOwner('EditStand', buildOwnedStand(standFields));
@@ -16,7 +11,7 @@ function renderForm(standFields = {}) {
 
 async function saveChanges(api) {
   await pressButton('Save changes');
-  return getSentBodies(api, STAND_ROUTE);
+  return api.getRequestBodies(STAND_ROUTE);
 }
 
 test('shows no form to a non-owner', async () => {

@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { enterText } from '../support/interactions';
 import { buildOwnedStand } from '../support/builders';
-import { setUpFixedClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
-import { getSentBodies, renderAsOwner } from './renderAsOwner';
+import { attachPhoto, enterText, pressButton } from '../support/interactions';
+import { renderAsOwner } from './renderAsOwner';
 
 const UPDATES_ROUTE = 'POST /stands/:id/updates';
-
-setUpFixedClock();
 
 async function writeUpdate(text) {
   const stand = buildOwnedStand();
@@ -21,17 +17,16 @@ test('posts the text', async () => {
 
   await pressButton('Post');
 
-  expect(await getSentBodies(api, UPDATES_ROUTE)).toMatchObject([{ text: 'First corn today.' }]);
+  expect(api.getRequestBodies(UPDATES_ROUTE)).toMatchObject([{ text: 'First corn today.' }]);
 });
 
 test('uploads the photo with the update’s id', async () => {
   const { api, adapters } = await writeUpdate('First corn today.');
-  await pressButton('Choose from library');
-  await pressButton('Use photo');
+  await attachPhoto();
 
   await pressButton('Post');
 
-  const [update] = await getSentBodies(api, UPDATES_ROUTE);
+  const [update] = api.getRequestBodies(UPDATES_ROUTE);
   expect(adapters.fileUploader.uploadFile.mock.calls).toMatchObject([
     [{ fields: { updateId: update.id } }],
   ]);

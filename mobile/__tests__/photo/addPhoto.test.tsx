@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { MAX_CAPTION_LENGTH, MAX_PHOTO_BYTES } from '@wayside/core';
-import { enterText } from '../support/interactions';
 import { buildUser } from '../support/builders';
 import { PICKED_IMAGE } from '../support/fakeAdapters';
-import { setUpFixedClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
+import { enterText, pressButton } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
 
 const stand = { id: randomUUID(), name: 'Birch Hollow Farm' };
@@ -19,8 +17,6 @@ async function renderAddPhoto(pickResult = buildPickResult()) {
   adapters.imagePicker.pickImage.mockResolvedValue(pickResult);
   return adapters;
 }
-
-setUpFixedClock();
 
 test.each([
   ['Take a photo', 'camera'],
@@ -122,13 +118,20 @@ test('explains a photo that cannot be decoded', async () => {
   expect(screen.getByText(/couldn’t be opened/)).toBeOnTheScreen();
 });
 
+test('explains a permission denial', async () => {
+  await renderAddPhoto({ status: 'denied' });
+
+  await pressButton('Take a photo');
+
+  expect(screen.getByText(/isn’t allowed to use your camera/)).toBeOnTheScreen();
+});
+
 test('links to the settings after a permission denial', async () => {
   const adapters = await renderAddPhoto({ status: 'denied' });
   await pressButton('Take a photo');
 
   await pressButton('Open Settings');
 
-  expect(screen.getByText(/isn’t allowed to use your camera/)).toBeOnTheScreen();
   expect(adapters.externalLinks.openAppSettings).toHaveBeenCalled();
 });
 

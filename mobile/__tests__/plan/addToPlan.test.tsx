@@ -1,27 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage, buildStandDetail, buildUser } from '../support/builders';
+import { createDeferred } from '../support/deferred';
 import { dropConnection, withholdResponse } from '../support/fakeApi';
-import { advanceClock, setUpFixedClock, TODAY } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
-import { renderScreen, setOnline } from '../support/renderScreen';
-import { completeSignIn } from '../following/followingSupport';
-import {
-  buildFullPlanStops,
-  buildStop,
-  createPlanApi,
-  getLastSentStops,
-  getStopNames,
-} from './planSupport';
+import { advanceClock, TODAY } from '../support/fixedClock';
+import { completeSignIn, pressButton, setOnline } from '../support/interactions';
+import { buildFullPlanStops, buildStop } from '../support/planBuilders';
+import { renderStand } from '../support/renderScreen';
+import { createPlanApi, getLastSentStops, getStopNames } from './renderPlan';
 
 const ADD_LABEL = "Add to today's plan";
 const stand = buildStandDetail({ name: 'Quarry Road Flowers' });
 
-setUpFixedClock();
-
-async function renderStand(api, user = buildUser()) {
-  const app = await renderScreen('StandDetail', { params: { standId: stand.id }, api, user });
-  await advanceClock();
-  return app;
+function renderWithApi(api, user = buildUser()) {
+  return renderStand(stand, { api, user });
 }
 
 function getSentStandIds(api) {
@@ -30,7 +21,7 @@ function getSentStandIds(api) {
 
 test('adds the stand after the planned stops', async () => {
   const stop = buildStop('Alder');
-  const { api } = await renderStand(createPlanApi([stop], [stand]));
+  const { api } = await renderWithApi(createPlanApi([stop], [stand]));
 
   await pressButton(ADD_LABEL);
 
@@ -38,7 +29,7 @@ test('adds the stand after the planned stops', async () => {
 });
 
 test('changes its label offline', async () => {
-  const { adapters } = await renderStand(createPlanApi([], [stand]));
+  const { adapters } = await renderWithApi(createPlanApi([], [stand]));
   await setOnline(adapters, false);
 
   await pressButton(ADD_LABEL);
@@ -47,7 +38,7 @@ test('changes its label offline', async () => {
 });
 
 test('removes a planned stand', async () => {
-  const { api } = await renderStand(createPlanApi([], [stand]));
+  const { api } = await renderWithApi(createPlanApi([], [stand]));
   await pressButton(ADD_LABEL);
 
   await pressButton('In plan');
@@ -56,7 +47,7 @@ test('removes a planned stand', async () => {
 });
 
 test('opens the plan from the confirmation', async () => {
-  await renderStand(createPlanApi([], [stand]));
+  await renderWithApi(createPlanApi([], [stand]));
   await pressButton(ADD_LABEL);
 
   await pressButton('View plan');
@@ -65,7 +56,7 @@ test('opens the plan from the confirmation', async () => {
 });
 
 test('explains the limit instead of adding a sixteenth stop', async () => {
-  const { api } = await renderStand(createPlanApi(buildFullPlanStops(), [stand]));
+  const { api } = await renderWithApi(createPlanApi(buildFullPlanStops(), [stand]));
 
   await pressButton(ADD_LABEL);
 
@@ -76,7 +67,7 @@ test('explains the limit instead of adding a sixteenth stop', async () => {
 test('is busy while it waits for the plan', async () => {
   const api = createPlanApi([], [stand]);
   api.setResponse('GET /plans', withholdResponse);
-  await renderStand(api);
+  await renderWithApi(api);
 
   await pressButton(ADD_LABEL);
 
@@ -86,7 +77,7 @@ test('is busy while it waits for the plan', async () => {
 test('does not replace a plan that could not be loaded', async () => {
   const api = createPlanApi([], [stand]);
   api.setResponse('GET /plans', dropConnection);
-  await renderStand(api);
+  await renderWithApi(api);
 
   await pressButton(ADD_LABEL);
   await advanceClock(3000);
@@ -98,14 +89,13 @@ test('does not replace a plan that could not be loaded', async () => {
 test('waits for the plan of a guest who signs in, and adds the stand to it', async () => {
   const stop = buildStop('Alder');
   const api = createPlanApi([stop], [stand]);
-  let resolvePlans;
-  const plansResponse = new Promise((resolve) => (resolvePlans = resolve));
-  api.setResponse('GET /plans', () => plansResponse);
-  await renderStand(api, null);
+  const plansResponse = createDeferred();
+  api.setResponse('GET /plans', () => plansResponse.promise);
+  await renderWithApi(api, null);
   await pressButton(ADD_LABEL);
   await completeSignIn(api);
 
-  resolvePlans(buildPage([{ date: TODAY, stops: [stop] }]));
+  plansResponse.resolve(buildPage([{ date: TODAY, stops: [stop] }]));
   await advanceClock();
 
   expect(getSentStandIds(api)).toEqual([stop.standId, stand.id]);

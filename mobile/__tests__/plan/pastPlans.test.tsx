@@ -2,17 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { selectPastPlans } from '../../src/utils/plan/planDates';
 import { buildPage, buildUser } from '../support/builders';
 import { createFakeApi } from '../support/fakeApi';
+import { TODAY } from '../support/fixedClock';
+import { buildStop } from '../support/planBuilders';
 import { renderScreen } from '../support/renderScreen';
-import { advanceClock, setUpFixedClock, TODAY } from '../support/fixedClock';
-import { buildStop } from './planSupport';
-
-setUpFixedClock();
 
 async function renderPastPlans(plans) {
   const api = createFakeApi();
   api.setResponse('GET /plans', buildPage(plans));
   await renderScreen('PastPlans', { api, user: buildUser() });
-  await advanceClock();
 }
 
 test('selects the 7 days before today', () => {

@@ -1,21 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../support/fakeApi';
-import { setOnline } from '../support/renderScreen';
-import { advanceClock, setUpFixedClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
-import {
-  buildDetourStops,
-  buildStop,
-  getLastSentStops,
-  getStopNames,
-  renderPlan,
-} from './planSupport';
+import { advanceClock } from '../support/fixedClock';
+import { pressButton, pressByRole, setOnline } from '../support/interactions';
+import { buildDetourStops, buildStop } from '../support/planBuilders';
+import { getLastSentStops, getStopNames, renderPlan } from './renderPlan';
 
-setUpFixedClock();
-
-async function toggleVisited() {
-  fireEvent.press(screen.getByRole('checkbox'));
-  await advanceClock();
+function toggleVisited() {
+  return pressByRole('checkbox');
 }
 
 describe('Optimise order', () => {
@@ -121,7 +112,6 @@ test('sends offline edits after reconnecting', async () => {
   await pressButton('Remove stop 1, Cedar');
 
   await setOnline(adapters, true);
-  await advanceClock();
 
   expect(getLastSentStops(api)).toHaveLength(1);
 });

@@ -7,7 +7,12 @@ import {
 } from '../../src/utils/plan/planEdits';
 import { getStopName } from '../../src/utils/plan/planText';
 import { buildStandDetail } from '../support/builders';
-import { buildDetourStops, buildFullPlanStops, buildStop, buildUnlistedStop } from './planSupport';
+import {
+  buildDetourStops,
+  buildFullPlanStops,
+  buildStop,
+  buildUnlistedStop,
+} from '../support/planBuilders';
 
 test('a new stop keeps the payment methods and no other detail field', () => {
   const { stand } = createStop(buildStandDetail({ payment: ['cash'] }));

@@ -2,7 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { countCashOnlyStops, scheduleStops } from '../../src/utils/plan/planSchedule';
 import { DEFAULT_POSITION } from '../support/fakeAdapters';
 import { NOW } from '../support/fixedClock';
-import { buildStop, buildUnlistedStop } from './planSupport';
+import { buildStop, buildUnlistedStop } from '../support/planBuilders';
 
 function getArrivalMinutes(stops, userPosition = null) {
   return scheduleStops(stops, userPosition, NOW).map(

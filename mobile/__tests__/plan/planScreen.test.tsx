@@ -1,21 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { isInBounds } from '@wayside/core';
+import { buildDailyHours } from '../support/builders';
 import { DEFAULT_POSITION } from '../support/fakeAdapters';
 import { buildErrorResponse } from '../support/fakeApi';
-import { renderScreen, setOnline } from '../support/renderScreen';
-import { advanceClock, setUpFixedClock } from '../support/fixedClock';
-import { pressButton, pressControl } from '../support/interactions';
-import {
-  buildDailyHours,
-  buildDetourStops,
-  buildStop,
-  buildUnlistedStop,
-  createPlanApi,
-  getStopNames,
-  renderPlan,
-} from './planSupport';
-
-setUpFixedClock();
+import { advanceClock, flushQueryCache } from '../support/fixedClock';
+import { pressButton, pressByTestId, setOnline } from '../support/interactions';
+import { buildDetourStops, buildStop, buildUnlistedStop } from '../support/planBuilders';
+import { renderScreen, restartOffline } from '../support/renderScreen';
+import { createPlanApi, getStopNames, renderPlan } from './renderPlan';
 
 test('offers sign-in to a guest', async () => {
   await renderScreen('Plan');
@@ -34,7 +26,7 @@ test('offers a retry when the plan fails to load', async () => {
   api.setResponse('GET /plans', buildErrorResponse('internal_error'));
   await renderPlan([], { api });
 
-  await advanceClock(5000);
+  await flushQueryCache();
 
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
@@ -76,7 +68,7 @@ test('shows "—" for the totals offline', async () => {
   expect(screen.getByTestId('plan-totals')).toHaveTextContent('—');
 });
 
-test('shows an unlisted stop and leaves it out of the totals', async () => {
+test('shows an unlisted stop without its name', async () => {
   await renderPlan([
     buildStop('Alder'),
     buildUnlistedStop(),
@@ -84,16 +76,22 @@ test('shows an unlisted stop and leaves it out of the totals', async () => {
   ]);
 
   expect(getStopNames()).toEqual(['Alder', 'No longer listed', 'Birch']);
+});
+
+test('excludes an unlisted stop from the totals', async () => {
+  await renderPlan([
+    buildStop('Alder'),
+    buildUnlistedStop(),
+    buildStop('Birch', { latOffset: 0.1 }),
+  ]);
+
   expect(await screen.findByText('9 mi · 16 min')).toBeOnTheScreen();
 });
 
 test('shows the plan with arrival times after an offline restart', async () => {
-  const { adapters, api, unmount } = await renderPlan(buildDetourStops());
-  await advanceClock(5000);
-  unmount();
-  adapters.connectivity.setOnline(false);
+  const app = await renderPlan(buildDetourStops());
 
-  await renderScreen('Plan', { adapters, api });
+  await restartOffline(app, 'Plan');
 
   expect(screen.getByText('18 mi · arrive about 10:41 AM')).toBeOnTheScreen();
 });
@@ -104,7 +102,7 @@ test('estimates arrivals from the position at which the plan is opened', async (
   const coordinates = { ...DEFAULT_POSITION, lat: DEFAULT_POSITION.lat + 0.1 };
   adapters.location.requestPosition.mockResolvedValue({ status: 'granted', coordinates });
 
-  await pressControl('plan-tab');
+  await pressByTestId('plan-tab');
 
   expect(screen.getByText('9 mi · arrive about 10:15 AM')).toBeOnTheScreen();
 });
@@ -114,7 +112,7 @@ test('discards an outdated position when no new one is available', async () => {
   const { adapters } = await renderPlan(stops, { screenName: 'Explore' });
   adapters.location.requestPosition.mockResolvedValue({ status: 'unavailable' });
 
-  await pressControl('plan-tab');
+  await pressByTestId('plan-tab');
 
   expect(screen.getByText('Starting point')).toBeOnTheScreen();
 });

@@ -1,8 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { describeArrival, describeClosure, formatRouteTotals } from '../../src/utils/plan/planText';
-import { buildStand } from '../support/builders';
+import { buildDailyHours, buildStand } from '../support/builders';
 import { NOW } from '../support/fixedClock';
-import { buildDailyHours } from './planSupport';
 
 function describeClosureAtNoon(fields) {
   return describeClosure(buildStand(fields), addHours(NOW, 2), NOW);

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { pressButton, waitForRequest } from '../standDetail/renderStand';
 import { buildPage, buildUser } from '../support/builders';
 import { createFakeApi } from '../support/fakeApi';
-import { renderScreen, setOnline } from '../support/renderScreen';
+import { pressButton, setOnline } from '../support/interactions';
+import { renderScreen } from '../support/renderScreen';
 
 const BLOCK = { id: randomUUID(), displayName: 'Hazel', createdAt: '2026-06-05T12:00:00Z' };
 
@@ -20,7 +20,7 @@ test('deletes the block on Unblock', async () => {
 
   await pressButton('Unblock Hazel');
 
-  expect((await waitForRequest(api, 'DELETE /blocks/:id')).path).toBe(`/blocks/${BLOCK.id}`);
+  expect(api.getLastRequest('DELETE /blocks/:id').path).toBe(`/blocks/${BLOCK.id}`);
 });
 
 test('removes an unblocked person from the list while offline', async () => {

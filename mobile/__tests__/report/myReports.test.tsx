@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildPage, buildUser } from '../support/builders';
+import { buildPage, buildReport, buildUser } from '../support/builders';
 import { createFakeApi } from '../support/fakeApi';
 import { renderScreen } from '../support/renderScreen';
-import { buildReport } from './buildReport';
 
 function renderReports(reports) {
   const api = createFakeApi();

@@ -1,9 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, pressControl, waitForRequest } from '../standDetail/renderStand';
-import { buildPage, buildPhoto, buildStand, buildUser } from '../support/builders';
+import { screen } from '@testing-library/react-native';
+import { buildPage, buildPhoto, buildReport, buildStand, buildUser } from '../support/builders';
 import { buildErrorResponse, createFakeApi, dropConnection } from '../support/fakeApi';
-import { renderScreen, setOnline } from '../support/renderScreen';
-import { buildReport } from './buildReport';
+import { enterText, pressButton, pressByRole, setOnline } from '../support/interactions';
+import { renderScreen } from '../support/renderScreen';
 
 const STAND = buildStand({ name: 'Birch Hollow Farm' });
 const OTHER_STAND = buildStand({ name: 'Birch Hollow Eggs' });
@@ -16,18 +15,14 @@ function renderReport({ target = {}, reports = [] } = {}) {
   return renderScreen('Report', { params, api, user: buildUser() });
 }
 
-function typeNote(note) {
-  fireEvent.changeText(screen.getByLabelText('Note (optional)'), note);
-}
-
 async function submitReport(reasonLabel = 'Unsafe') {
-  await pressControl('radio', reasonLabel);
+  await pressByRole('radio', reasonLabel);
   await pressButton('Submit report');
 }
 
 async function submitDuplicateReport() {
-  await pressControl('radio', 'Duplicate');
-  await pressControl('radio', OTHER_STAND.name);
+  await pressByRole('radio', 'Duplicate');
+  await pressByRole('radio', OTHER_STAND.name);
   await pressButton('Submit report');
 }
 
@@ -41,17 +36,17 @@ test('requires a reason', async () => {
 
 test('sends the reason and the note', async () => {
   const { api } = await renderReport();
-  typeNote('The dog is loose.');
+  await enterText('Note (optional)', 'The dog is loose.');
 
   await submitReport('Unsafe');
 
-  const { body } = await waitForRequest(api, 'POST /reports');
+  const { body } = api.getLastRequest('POST /reports');
   expect(body).toMatchObject({ targetId: STAND.id, reason: 'unsafe', note: 'The dog is loose.' });
 });
 
 test('refuses a note of 501 characters', async () => {
   await renderReport();
-  typeNote('a'.repeat(501));
+  await enterText('Note (optional)', 'a'.repeat(501));
 
   await submitReport();
 
@@ -61,7 +56,7 @@ test('refuses a note of 501 characters', async () => {
 test('says that owners see the note of an incorrect report', async () => {
   await renderReport();
 
-  await pressControl('radio', 'Incorrect');
+  await pressByRole('radio', 'Incorrect');
 
   expect(screen.getByText(/owners will see your note, without your name/)).toBeOnTheScreen();
 });
@@ -69,7 +64,7 @@ test('says that owners see the note of an incorrect report', async () => {
 test('keeps the note when the user declines to discard it', async () => {
   const { adapters } = await renderReport();
   adapters.dialogs.requestConfirmation.mockResolvedValue(false);
-  typeNote('The dog is loose.');
+  await enterText('Note (optional)', 'The dog is loose.');
 
   await pressButton('Close');
 
@@ -94,7 +89,7 @@ describe('a duplicate', () => {
   test('cannot be of the reported stand itself', async () => {
     await renderReport();
 
-    await pressControl('radio', 'Duplicate');
+    await pressByRole('radio', 'Duplicate');
 
     expect(await screen.findByTestId('nearby-stand-picker')).not.toHaveTextContent(/Hollow Farm/);
   });
@@ -104,7 +99,7 @@ describe('a duplicate', () => {
     const nearStands = Array.from({ length: 5 }, () => buildStand());
     const farStand = buildStand({ name: 'Quarry Road Flowers', lat: STAND.lat + 0.02 });
     api.setResponse('GET /stands', buildPage([...nearStands, farStand]));
-    await pressControl('radio', 'Duplicate');
+    await pressByRole('radio', 'Duplicate');
 
     await pressButton('Show more stands');
 
@@ -116,7 +111,7 @@ describe('a duplicate', () => {
 
     await submitDuplicateReport();
 
-    expect((await waitForRequest(api, 'POST /reports')).body.duplicateOfId).toBe(OTHER_STAND.id);
+    expect(api.getLastRequest('POST /reports').body.duplicateOfId).toBe(OTHER_STAND.id);
   });
 
   test('targets the stand when it is reported from a photo', async () => {
@@ -125,7 +120,7 @@ describe('a duplicate', () => {
 
     await submitDuplicateReport();
 
-    const { body } = await waitForRequest(api, 'POST /reports');
+    const { body } = api.getLastRequest('POST /reports');
     expect(body).toMatchObject({ targetType: 'stand', targetId: STAND.id });
   });
 });
@@ -154,7 +149,7 @@ describe('the confirmation', () => {
 
     await submitReport();
 
-    await waitForRequest(api, 'POST /reports');
+    expect(api.getRequests('POST /reports')).toHaveLength(1);
     expect(screen.getByText('Sending your report')).toBeOnTheScreen();
   });
 
@@ -169,7 +164,7 @@ describe('the confirmation', () => {
 
   test('closes without asking to discard the note', async () => {
     const { adapters } = await renderReport();
-    typeNote('The dog is loose.');
+    await enterText('Note (optional)', 'The dog is loose.');
     await submitReport();
 
     await pressButton('Done');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildUser } from '../support/builders';
-import { pressButton, pressControl, renderStand, waitForRequest } from './renderStand';
+import { pressButton, pressByRole } from '../support/interactions';
+import { renderStand } from '../support/renderScreen';
 
 const CHECK_IN_ROUTE = 'POST /stands/:id/check-ins';
 
@@ -15,26 +16,26 @@ test('checks in with a second tap', async () => {
 
   await pressButton('It was open');
 
-  const { body } = await waitForRequest(api, CHECK_IN_ROUTE);
+  const { body } = api.getLastRequest(CHECK_IN_ROUTE);
   expect(body).toMatchObject({ isOpen: true, categories: [] });
 });
 
 test('sends the categories that the visitor saw', async () => {
   const { api } = await openCheckIn();
 
-  await pressControl('checkbox', 'Honey');
+  await pressByRole('checkbox', 'Honey');
   await pressButton('It was open');
 
-  expect((await waitForRequest(api, CHECK_IN_ROUTE)).body.categories).toEqual(['honey']);
+  expect(api.getLastRequest(CHECK_IN_ROUTE).body.categories).toEqual(['honey']);
 });
 
 test('sends no categories for a closed stand', async () => {
   const { api } = await openCheckIn();
 
-  await pressControl('checkbox', 'Honey');
+  await pressByRole('checkbox', 'Honey');
   await pressButton('It was closed');
 
-  const { body } = await waitForRequest(api, CHECK_IN_ROUTE);
+  const { body } = api.getLastRequest(CHECK_IN_ROUTE);
   expect(body).toMatchObject({ isOpen: false, categories: [] });
 });
 

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPage, buildUser } from '../support/builders';
 import { createFakeApi } from '../support/fakeApi';
-import { setOnline } from '../support/renderScreen';
-import { pressButton, renderStand, waitForRequest } from './renderStand';
+import { advanceClock } from '../support/fixedClock';
+import { attachPhoto, pressButton, setOnline } from '../support/interactions';
+import { renderStand } from '../support/renderScreen';
 
 async function fillClaim(statement = 'I run this stand.') {
   const app = await renderStand({}, { user: buildUser() });
   await pressButton('I own this stand');
   fireEvent.changeText(screen.getByTestId('claim-statement-input'), statement);
+  await advanceClock();
   return app;
 }
 
@@ -25,20 +27,18 @@ test('sends the statement', async () => {
 
   await pressButton('Submit claim');
 
-  const { body } = await waitForRequest(api, 'POST /claims');
+  const { body } = api.getLastRequest('POST /claims');
   expect(body).toMatchObject({ standId: stand.id, statement: 'I run this stand.' });
 });
 
 test('uploads the proof photo with the claim’s id', async () => {
   const { adapters, api } = await fillClaim();
-  fireEvent.press(screen.getByTestId('photo-library-button'));
-  await pressButton('Use photo');
+  await attachPhoto();
 
   await pressButton('Submit claim');
 
   const { uploadFile } = adapters.fileUploader;
-  await waitFor(() => expect(uploadFile).toHaveBeenCalled());
-  const { body } = await waitForRequest(api, 'POST /claims');
+  const { body } = api.getLastRequest('POST /claims');
   expect(uploadFile.mock.calls[0][0].fields.claimId).toBe(body.id);
 });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildUpdate, buildUser } from '../support/builders';
-import { setOnline } from '../support/renderScreen';
-import { pressButton, renderStand, waitForRequest } from './renderStand';
+import { pressButton, setOnline } from '../support/interactions';
+import { renderStand } from '../support/renderScreen';
 
 async function openUpdateOptions(fields) {
   const update = buildUpdate(fields);
@@ -20,6 +20,7 @@ test('does not offer Delete on another person’s update', async () => {
 test('does not offer Report or Block author on the user’s own update', async () => {
   await openUpdateOptions({ isAuthor: true });
 
+  expect(screen.getByRole('button', { name: 'Delete update' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Report update|Block author/ })).toBeNull();
 });
 
@@ -28,7 +29,7 @@ test('deletes the user’s own update', async () => {
 
   await pressButton('Delete update');
 
-  const { path } = await waitForRequest(api, 'DELETE /stands/:id/updates/:updateId');
+  const { path } = api.getLastRequest('DELETE /stands/:id/updates/:updateId');
   expect(path).toContain(update.id);
 });
 
@@ -47,7 +48,7 @@ test('blocks the author of an update', async () => {
 
   await pressButton('Block author');
 
-  const { body } = await waitForRequest(api, 'POST /blocks');
+  const { body } = api.getLastRequest('POST /blocks');
   expect(body).toMatchObject({ targetType: 'update', targetId: update.id });
 });
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildPhoto, buildUpdate, buildUser } from '../support/builders';
-import { setOnline } from '../support/renderScreen';
-import { pressButton, pressControl, renderStand, waitForRequest } from './renderStand';
+import { pressButton, pressByRole, setOnline } from '../support/interactions';
+import { renderStand } from '../support/renderScreen';
 
 async function openPhoto(fields) {
   const photo = buildPhoto(fields);
@@ -45,10 +45,10 @@ test('reports the photo on screen', async () => {
   const { api, photo } = await openPhoto();
 
   await pressButton('Report photo');
-  await pressControl('radio', 'Inappropriate');
+  await pressByRole('radio', 'Inappropriate');
   await pressButton('Submit report');
 
-  const { body } = await waitForRequest(api, 'POST /reports');
+  const { body } = api.getLastRequest('POST /reports');
   expect(body).toMatchObject({ targetType: 'photo', targetId: photo.id });
 });
 
@@ -57,7 +57,7 @@ test('deletes the user’s own photo', async () => {
 
   await pressButton('Delete photo');
 
-  expect((await waitForRequest(api, 'DELETE /photos/:id')).path).toBe(`/photos/${photo.id}`);
+  expect(api.getLastRequest('DELETE /photos/:id').path).toBe(`/photos/${photo.id}`);
 });
 
 test('closes when its photo is removed', async () => {

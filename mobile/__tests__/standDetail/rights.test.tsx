@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildUser } from '../support/builders';
-import { pressButton, renderStand } from './renderStand';
+import { pressButton } from '../support/interactions';
+import { renderStand } from '../support/renderScreen';
 
 const RESTRICTED_LABELS = ['Edit stand', 'Post update', 'Moderate'];
 

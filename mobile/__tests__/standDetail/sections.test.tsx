@@ -1,17 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildGoodsItem, buildPhoto, buildUpdate } from '../support/builders';
-import { renderStand } from './renderStand';
+import { subHours } from 'date-fns/subHours';
+import { buildCheckIn, buildGoodsItem, buildPhoto, buildUpdate } from '../support/builders';
+import { NOW } from '../support/fixedClock';
+import { renderStand } from '../support/renderScreen';
 
-const SATURDAY_NOON = new Date(2027, 5, 5, 12);
-const TWO_HOURS_EARLIER = new Date(2027, 5, 5, 10).toISOString();
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: SATURDAY_NOON, doNotFake: ['nextTick', 'queueMicrotask'] });
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-});
+const TWO_HOURS_EARLIER = subHours(NOW, 2).toISOString();
 
 test('shows the open status and freshness in one line', async () => {
   await renderStand({ hours: { 6: [{ open: '09:00', close: '18:00' }] } });
@@ -77,7 +70,7 @@ test('credits the source of an imported stand', async () => {
 });
 
 test('shows what a visitor saw', async () => {
-  const checkIn = { isOpen: true, categories: ['eggs'], createdAt: TWO_HOURS_EARLIER };
+  const checkIn = buildCheckIn({ categories: ['eggs'], ageHours: 2 });
 
   await renderStand({ recentCheckIns: [checkIn] });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildPage,
   buildPhoto,
@@ -8,8 +8,8 @@ import {
   buildUser,
 } from '../support/builders';
 import { buildErrorResponse, createFakeApi, withholdResponse } from '../support/fakeApi';
-import { renderScreen, setOnline } from '../support/renderScreen';
-import { pressButton, renderStand } from './renderStand';
+import { pressButton, pullToRefresh, setOnline } from '../support/interactions';
+import { renderScreen, renderStand } from '../support/renderScreen';
 
 /** Opens a stand of which only the summary, from Favorites, is cached. */
 async function openCachedSummary({ isOnline }) {
@@ -37,7 +37,7 @@ test('shows a cached summary while the detail loads', async () => {
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });
 
-test('says offline what a summary lacks', async () => {
+test('replaces the detail sections of a summary with a notice while offline', async () => {
   await openCachedSummary({ isOnline: false });
 
   expect(screen.getByText(/will load when you have signal/)).toBeOnTheScreen();
@@ -113,7 +113,7 @@ test('refreshes on a pull', async () => {
   const { api, stand } = await renderStand();
   api.setResponse('GET /stands/:id', { ...stand, parkingNote: 'Park by the barn' });
 
-  await act(async () => screen.getByTestId('stand-detail').props.refreshControl.props.onRefresh());
+  await pullToRefresh('stand-detail');
 
   expect(await screen.findByText('Park by the barn')).toBeOnTheScreen();
 });

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { readQueueEntries, writeQueueEntries } from '../../src/offline/queueStorage';
+import { readQueueEntries } from '../../src/offline/queueStorage';
 import { buildPhoto, buildUpdate, buildUser } from '../support/builders';
-import { createFakeAdapters } from '../support/fakeAdapters';
 import { createFakeApi, withholdResponse } from '../support/fakeApi';
-import { setOnline } from '../support/renderScreen';
-import { buildPhotoUpload } from '../support/testServices';
-import { pressButton, renderStand } from './renderStand';
+import { pressButton, setOnline } from '../support/interactions';
+import { buildPhotoUpload, createAdaptersWithQueue } from '../support/queuedWrites';
+import { renderStand } from '../support/renderScreen';
 
 const STAND = { id: randomUUID(), name: 'Birch Hollow Farm' };
 const UPDATE = { id: randomUUID(), text: 'Eggs are back' };
@@ -20,12 +19,9 @@ function buildUpload(photoFields = {}) {
 /** Opens the stand with `writes` in the queue. The API never acknowledges an update. */
 async function renderWithQueue(writes, status = 'waiting') {
   const user = buildUser();
-  const adapters = createFakeAdapters();
+  const adapters = await createAdaptersWithQueue(user, writes, { status });
   const api = createFakeApi();
   api.setResponse('POST /stands/:id/updates', withholdResponse);
-  const entryFields = { queuedAt: new Date().toISOString(), status, failedUploadCount: 0 };
-  const entries = writes.map((write) => ({ id: randomUUID(), write, ...entryFields }));
-  await writeQueueEntries(adapters.keyValueStorage, user.id, entries);
   await renderStand(STAND, { user, adapters, api });
   return { adapters, user };
 }

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { createBoundsAround, WEEKDAYS } from '@wayside/core';
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
 import { DEFAULT_POSITION } from './fakeAdapters';
+import { NOW } from './fixedClock';
 
-function getTimestamp() {
-  return new Date().toISOString();
-}
+/** About 85 km from `DEFAULT_POSITION`. */
+export const BURLINGTON = { lat: 44.4759, lng: -73.2121 };
 
 export function buildPage(items = [], nextCursor = null) {
   return { items, nextCursor };
@@ -17,7 +20,7 @@ export function buildUser(fields = {}) {
     role: 'visitor',
     notifyUpdates: false,
     isSuspended: false,
-    createdAt: getTimestamp(),
+    createdAt: NOW.toISOString(),
     ...fields,
   };
 }
@@ -36,7 +39,7 @@ export function buildStand(fields = {}) {
     hours: null,
     seasonStart: null,
     seasonEnd: null,
-    updatedAt: getTimestamp(),
+    updatedAt: NOW.toISOString(),
     lastUpdateAt: null,
     ...fields,
   };
@@ -79,8 +82,8 @@ export function buildGoodsItem(fields = {}) {
     note: null,
     seasonStart: null,
     seasonEnd: null,
-    stockUpdatedAt: getTimestamp(),
-    updatedAt: getTimestamp(),
+    stockUpdatedAt: NOW.toISOString(),
+    updatedAt: NOW.toISOString(),
     ...fields,
   };
 }
@@ -94,7 +97,7 @@ function buildContent(fields) {
     checkReason: null,
     authorName: 'Hazel',
     isAuthor: false,
-    createdAt: getTimestamp(),
+    createdAt: NOW.toISOString(),
     ...fields,
   };
 }
@@ -106,4 +109,67 @@ export function buildPhoto({ id = randomUUID(), ...fields } = {}) {
 
 export function buildUpdate(fields = {}) {
   return buildContent({ text: 'Fresh eggs this morning.', photoId: null, photo: null, ...fields });
+}
+
+export function buildDailyHours(open, close) {
+  return Object.fromEntries(WEEKDAYS.map((weekday) => [weekday, [{ open, close }]]));
+}
+
+export function buildCluster(standCount, center = DEFAULT_POSITION) {
+  return { ...center, standCount, bbox: createBoundsAround(center, 500) };
+}
+
+export function buildGeocodeResult(label, center = BURLINGTON) {
+  return { label, ...center, bbox: createBoundsAround(center, 5000) };
+}
+
+export function buildFeedItem({ ageMinutes = 5, ...fields } = {}) {
+  const publishedAt = subMinutes(NOW, ageMinutes).toISOString();
+  return buildUpdate({
+    standName: 'Birch Hollow Farm',
+    publishedAt,
+    createdAt: publishedAt,
+    ...fields,
+  });
+}
+
+export function buildReport({ standId = randomUUID(), ...fields } = {}) {
+  return {
+    id: randomUUID(),
+    targetType: 'stand',
+    targetId: standId,
+    standId,
+    standName: 'Birch Hollow Farm',
+    reason: 'unsafe',
+    duplicateOfId: null,
+    note: null,
+    status: 'open',
+    createdAt: NOW.toISOString(),
+    ...fields,
+  };
+}
+
+export function buildSubmission(fields = {}) {
+  return {
+    submissionType: 'stand',
+    id: randomUUID(),
+    standId: randomUUID(),
+    standName: 'Birch Hollow Farm',
+    status: 'pending',
+    heldAt: null,
+    checkReason: null,
+    thumbnailUrl: null,
+    pendingStand: null,
+    createdAt: NOW.toISOString(),
+    ...fields,
+  };
+}
+
+export function buildCheckIn({ ageHours = 2, ...fields } = {}) {
+  return {
+    isOpen: true,
+    categories: [],
+    createdAt: subHours(NOW, ageHours).toISOString(),
+    ...fields,
+  };
 }

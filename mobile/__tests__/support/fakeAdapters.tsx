@@ -91,5 +91,3 @@ export function createFakeAdapters() {
     secureStorage: createFakeKeyValueStorage(),
   } satisfies Adapters;
 }
-
-export type FakeAdapters = ReturnType<typeof createFakeAdapters>;

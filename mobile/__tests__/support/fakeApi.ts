@@ -63,6 +63,10 @@ export function createFakeApi() {
     return Promise.race([handleRequest(request), rejectOnAbort(signal)]);
   };
 
+  function getRequests(route) {
+    return requests.filter((request) => matchesRoute(route, request));
+  }
+
   return {
     /**
      * `response` is a JSON body, null for 204, a `Response`, or a function of the request that
@@ -75,8 +79,8 @@ export function createFakeApi() {
     setDefaultResponse(route, response) {
       handlers.push({ route, response });
     },
-    getRequests(route) {
-      return requests.filter((request) => matchesRoute(route, request));
-    },
+    getRequests,
+    getRequestBodies: (route) => getRequests(route).map((request) => request.body),
+    getLastRequest: (route) => getRequests(route).at(-1),
   };
 }

@@ -1,19 +1,17 @@
 import { act } from '@testing-library/react-native';
 
-/** Saturday, 10 AM local time. */
+/** The time at which every test starts: Saturday, 10 AM local time. */
 export const NOW = new Date(2027, 5, 5, 10, 0);
 export const TODAY = '2027-06-05';
 
-/** Runs each test of the file on fake timers that start at `NOW`. */
-export function setUpFixedClock() {
-  beforeEach(() => {
-    jest.useFakeTimers({ now: NOW, doNotFake: ['nextTick', 'queueMicrotask'] });
-  });
-  afterEach(() => {
-    jest.useRealTimers();
-  });
-}
+/** Exceeds the retry delays of a read plus the throttle interval of the cache's persister. */
+const CACHE_FLUSH_MS = 5000;
 
 export function advanceClock(milliseconds = 0) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** Runs the retries of failed reads, and persists the query cache. */
+export function flushQueryCache() {
+  return advanceClock(CACHE_FLUSH_MS);
 }

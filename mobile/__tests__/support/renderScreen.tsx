@@ -1,8 +1,9 @@
-import { act, render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
-import { buildSession } from './builders';
+import { buildSession, buildStandDetail } from './builders';
 import { createFakeAdapters } from './fakeAdapters';
 import { createFakeApi } from './fakeApi';
+import { advanceClock, flushQueryCache } from './fixedClock';
 
 const TAB_NAMES = ['Explore', 'Plan', 'Following', 'Profile'];
 
@@ -28,10 +29,25 @@ export async function renderScreen(
   const { unmount } = render(
     <App adapters={adapters} initialState={buildNavigationState(name, params)} />,
   );
-  await act(async () => {});
+  // The first step starts the services and mounts the screens. The second completes their requests.
+  await advanceClock();
+  await advanceClock();
   return { adapters, api, unmount };
 }
 
-export function setOnline(adapters, isOnline) {
-  return act(async () => adapters.connectivity.setOnline(isOnline));
+/** Persists the cache of a rendered app, then restarts it offline on the screen `name`. */
+export async function restartOffline({ adapters, api, unmount }, name, params) {
+  await flushQueryCache();
+  unmount();
+  adapters.connectivity.setOnline(false);
+  return renderScreen(name, { params, adapters, api });
+}
+
+/** Opens Stand Detail and waits until a stand with `fields` has loaded. */
+export async function renderStand(fields = {}, { api = createFakeApi(), ...options } = {}) {
+  const stand = buildStandDetail(fields);
+  api.setResponse(`GET /stands/${stand.id}`, stand);
+  const app = await renderScreen('StandDetail', { params: { standId: stand.id }, api, ...options });
+  await screen.findByText('Before you go');
+  return { ...app, stand };
 }

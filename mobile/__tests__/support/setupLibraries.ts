@@ -1,3 +1,4 @@
+import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // These libraries ship their own replacements for their native modules.
@@ -11,6 +12,9 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 
 setUpTests();
+
+// Reanimated warns unless a scroll view has a native tag, which the preset's mock lacks.
+ScrollView.prototype.getScrollableNode.mockReturnValue(1);
 
 // The test renderer has no native views, so the bottom sheet finds no handle for its scroll view.
 const printWarning = console.warn;

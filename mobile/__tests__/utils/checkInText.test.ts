@@ -1,16 +1,6 @@
-import { subHours } from 'date-fns/subHours';
 import { describeCheckIn, summarizeCheckIns } from '../../src/utils/checkInText';
-
-const NOW = new Date(2027, 5, 20, 15);
-
-function buildCheckIn({ ageHours = 2, ...fields }) {
-  return {
-    isOpen: true,
-    categories: [],
-    createdAt: subHours(NOW, ageHours).toISOString(),
-    ...fields,
-  };
-}
+import { buildCheckIn } from '../support/builders';
+import { NOW } from '../support/fixedClock';
 
 function getLines(...checkInFields) {
   return summarizeCheckIns(checkInFields.map(buildCheckIn), NOW).map((line) => line.text);

@@ -1,16 +1,15 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { createBoundsAround, getBoundsCenter, isInBounds, WEEKDAYS } from '@wayside/core';
+import { createBoundsAround, getBoundsCenter, isInBounds } from '@wayside/core';
 import { buildPage, buildStand } from '../support/builders';
 import { createFakeAdapters, DEFAULT_POSITION } from '../support/fakeAdapters';
 import { createFakeApi } from '../support/fakeApi';
 import { advanceClock } from '../support/fixedClock';
-import { pressButton } from '../support/interactions';
+import { pressButton, pressByRole } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
 
 /** Covers the search field's debounce, a read's retry and the cache's throttled save. */
 const SETTLE_TIME_MS = 1500;
 
-export const BURLINGTON = { lat: 44.4759, lng: -73.2121 };
 export const EGG_STAND = buildStand({ name: 'Hilltop Eggs' });
 export const HONEY_STAND = buildStand({
   name: 'Thistle Apiary',
@@ -22,28 +21,8 @@ export function settleRequests() {
   return advanceClock(SETTLE_TIME_MS);
 }
 
-export function buildDailyHours(open, close) {
-  return Object.fromEntries(WEEKDAYS.map((weekday) => [weekday, [{ open, close }]]));
-}
-
-export function buildCluster(standCount, center = DEFAULT_POSITION) {
-  return { ...center, standCount, bbox: createBoundsAround(center, 500) };
-}
-
-export function buildPlace(label, center = BURLINGTON) {
-  return { label, ...center, bbox: createBoundsAround(center, 5000) };
-}
-
-export function createDeferred() {
-  let resolve;
-  const promise = new Promise((resolvePromise) => {
-    resolve = resolvePromise;
-  });
-  return { promise, resolve };
-}
-
 /** An API whose `GET /stands` returns those of `stands` that are in the requested bbox. */
-export function createStandsApi(stands) {
+function createStandsApi(stands) {
   const api = createFakeApi();
   api.setResponse('GET /search/suggestions', { goods: [], stands: [] });
   api.setResponse('GET /stands', ({ query }) => {
@@ -77,7 +56,7 @@ export async function pressAndSettle(name) {
 }
 
 export async function toggleChip(name) {
-  fireEvent.press(screen.getByRole('checkbox', { name }));
+  await pressByRole('checkbox', name);
   await settleRequests();
 }
 
@@ -122,5 +101,5 @@ export function getSheet() {
 }
 
 export function getLastListQuery(api) {
-  return api.getRequests('GET /stands').at(-1).query;
+  return api.getLastRequest('GET /stands').query;
 }

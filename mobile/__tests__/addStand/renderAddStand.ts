@@ -1,8 +1,7 @@
-import { enterText, pressByRole } from '../support/interactions';
 import { buildUser } from '../support/builders';
 import { createFakeAdapters } from '../support/fakeAdapters';
 import { createFakeApi } from '../support/fakeApi';
-import { pressButton } from '../support/interactions';
+import { enterText, pressButton, pressByRole } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
 
 export const MAP_CENTER = { lat: 40, lng: -100 };
