@@ -1,5 +1,5 @@
 import { createTestClaim, createTestReport, insertRow } from '../support/builders';
-import { sendDecision } from '../support/moderation';
+import { applyDecision } from '../support/moderation';
 import { queryRows, requestAs, setUpTestServer } from '../support/testServer';
 import { createRouteFixture, STAND_FIELDS } from './routeFixture';
 import { PROTECTED_ROUTES, PUBLIC_ROUTES, sendRouteRequest } from './routeTable';
@@ -41,7 +41,7 @@ async function createFixture(role) {
 
 async function createHiddenFixture(role) {
   const fixture = await createFixture(role);
-  await sendDecision(`stands/${fixture.stand.id}/hide`);
+  await applyDecision(`stands/${fixture.stand.id}/hide`);
   return fixture;
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  addOwner,
   createHiddenStand,
   createMergedStand,
   createOwnedStand,
@@ -12,6 +13,7 @@ import {
   createTestUser,
   insertRow,
 } from '../support/builders';
+import { formatUtcDate } from '../support/dates';
 import { createJpeg } from '../support/images';
 import { createOpenReport, HELD } from '../support/moderation';
 
@@ -32,7 +34,7 @@ async function createUsersByRole(stand, owner) {
     suspendedAt: new Date(),
     suspensionReason: 'Spam.',
   });
-  await insertRow('stand_owners', { standId: stand.id, userId: suspended.id });
+  await addOwner(stand, suspended);
   return {
     guest: null,
     visitor: await createTestUser(),
@@ -74,7 +76,7 @@ export async function createRouteFixture(role) {
       claims: await createTestClaim(stand, otherUser),
       reports: await createOpenReport(stand),
     },
-    date: new Date().toISOString().slice(0, 10),
+    date: formatUtcDate(),
     jpeg: await jpegPromise,
   };
 }

@@ -5,7 +5,7 @@ import { loadLandIndex } from '../../src/geo/landIndex';
 const landIndex = loadLandIndex();
 
 describe('checkLand', () => {
-  it.each([
+  test.each([
     ['Vermont', 44.33, -72.17],
     ['Prince Edward Island', 46.3, -63.3],
     ['Maui', 20.79, -156.33],
@@ -17,7 +17,7 @@ describe('checkLand', () => {
     expect(checkLand(landIndex, { lat, lng })).toEqual({ verdict: 'approve' });
   });
 
-  it.each([
+  test.each([
     ['the Atlantic', 40, -65],
     ['Lake Michigan', 43.5, -87],
     ['Lake Tahoe', 39.09, -120.04],
@@ -32,7 +32,7 @@ describe('checkLand', () => {
     });
   });
 
-  it.each([
+  test.each([
     [500, 'approve'],
     [501, 'hold'],
   ])('at %i m from land returns %p', (distanceMeters, expected) => {
@@ -41,7 +41,7 @@ describe('checkLand', () => {
     expect(checkLand(fakeLandIndex, { lat: 43.5, lng: -87 }).verdict).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [300, 'hold', 31.781],
     [1200, 'hold', 31.773],
     [1900, 'reject', 31.7666],
@@ -49,7 +49,7 @@ describe('checkLand', () => {
     expect(checkLand(landIndex, { lat, lng: -107.3 }).verdict).toBe(expected);
   });
 
-  it('approves more than 99.8% of the gazetteer’s towns', () => {
+  test('approves more than 99.8% of the gazetteer’s towns', () => {
     const { towns } = readDataFile('gazetteer');
 
     const approvedTowns = towns.filter(

@@ -5,7 +5,7 @@ function buildScores(overrides = {}) {
 }
 
 describe('checkPhotoScores', () => {
-  it.each([
+  test.each([
     [{ porn: 0.25, hentai: 0.24 }, 'approve'],
     [{ porn: 0.25, hentai: 0.25 }, 'hold'],
     [{ sexy: 0.69 }, 'approve'],
@@ -15,7 +15,7 @@ describe('checkPhotoScores', () => {
     expect(checkPhotoScores(buildScores(scores), null).verdict).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [0.98, 0.98, 'reject'],
     [0.99, 0.97, 'hold'],
     [0.97, 0.99, 'hold'],
@@ -28,7 +28,7 @@ describe('checkPhotoScores', () => {
     expect(result.verdict).toBe(expected);
   });
 
-  it('does not reject on the Sexy class', () => {
+  test('does not reject on the Sexy class', () => {
     expect(checkPhotoScores(buildScores({ sexy: 1 }), buildScores({ sexy: 1 })).verdict).toBe(
       'hold',
     );
@@ -36,7 +36,7 @@ describe('checkPhotoScores', () => {
 });
 
 describe('checkPhotoWithClassifier', () => {
-  it('skips the second model below the rejection score', async () => {
+  test('skips the second model below the rejection score', async () => {
     const classifyPhoto = jest.fn().mockResolvedValue(buildScores({ porn: 0.97 }));
 
     await checkPhotoWithClassifier(classifyPhoto);
@@ -44,7 +44,7 @@ describe('checkPhotoWithClassifier', () => {
     expect(classifyPhoto.mock.calls).toEqual([['MobileNetV2']]);
   });
 
-  it.each([
+  test.each([
     [0.99, 'reject'],
     [0.1, 'hold'],
   ])(

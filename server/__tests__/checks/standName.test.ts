@@ -1,7 +1,7 @@
 import { areStandNamesSimilar, normalizeStandName } from '../../src/checks/standName';
 
 describe('normalizeStandName', () => {
-  it.each([
+  test.each([
     ['Miller’s Farm Stand', 'millers'],
     ['MILLER FAMILY FARM, LLC', 'miller'],
     ['Ferme Bélanger', 'belanger'],
@@ -13,7 +13,7 @@ describe('normalizeStandName', () => {
 });
 
 describe('areStandNamesSimilar', () => {
-  it.each([
+  test.each([
     ["Miller's Farm Stand", 'MILLER FAMILY FARM'],
     ['Maple Hill Eggs', 'Eggs, Maple Hill'],
     ['Sunnybrook Orchard', 'Sunybrook Orchards'],
@@ -21,22 +21,22 @@ describe('areStandNamesSimilar', () => {
     expect(areStandNamesSimilar(a, b)).toBe(true);
   });
 
-  it('does not match names that share only generic words', () => {
+  test('does not match names that share only generic words', () => {
     expect(areStandNamesSimilar("Miller's Farm Stand", "Yoder's Farm Stand")).toBe(false);
   });
 
-  it.each([
+  test.each([
     ['Farm Stand', 'Yoder'],
     ['Yoder', 'Farm Stand'],
   ])('matches %p and %p because one is only generic words', (a, b) => {
     expect(areStandNamesSimilar(a, b)).toBe(true);
   });
 
-  it('matches names that share 4 of 8 trigrams', () => {
+  test('matches names that share 4 of 8 trigrams', () => {
     expect(areStandNamesSimilar('Oak', 'Oak Run')).toBe(true);
   });
 
-  it('does not match names that share 4 of 9 trigrams', () => {
+  test('does not match names that share 4 of 9 trigrams', () => {
     expect(areStandNamesSimilar('Oak', 'Oak Hill')).toBe(false);
   });
 });

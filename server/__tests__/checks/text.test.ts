@@ -2,11 +2,11 @@ import { checkText } from '../../src/checks/text';
 import { readDataFile } from '../../src/geo/dataFiles';
 
 describe('checkText', () => {
-  it('approves missing and empty texts', () => {
+  test('approves missing and empty texts', () => {
     expect(checkText([null, undefined, ''])).toEqual({ verdict: 'approve' });
   });
 
-  it.each([
+  test.each([
     'shiitake',
     'Pussy willows',
     'pussy-willow',
@@ -26,14 +26,14 @@ describe('checkText', () => {
     expect(checkText([text]).verdict).toBe('approve');
   });
 
-  it.each(['Call (802) 455-7175', '$4.55/lb', '4@$5', '$5ea', '455g jars', '717 Route 455'])(
+  test.each(['Call (802) 455-7175', '$4.55/lb', '4@$5', '$5ea', '455g jars', '717 Route 455'])(
     'approves the numbers in %p',
     (text) => {
       expect(checkText([text]).verdict).toBe('approve');
     },
   );
 
-  it('approves the address of every town and county', () => {
+  test('approves the address of every town and county', () => {
     const { towns, counties } = readDataFile('gazetteer');
     const addresses = [...towns, ...counties].map(
       ([name, regionCode]) => `Near ${name}, ${regionCode}`,
@@ -42,7 +42,7 @@ describe('checkText', () => {
     expect(addresses.filter((address) => checkText([address]).verdict !== 'approve')).toEqual([]);
   });
 
-  it.each(['Good shit!', 'sh!t', 'shitty', 'bullshit', 'bitches', 'a$$', 'asshole', 'Bastard’s'])(
+  test.each(['Good shit!', 'sh!t', 'shitty', 'bullshit', 'bitches', 'a$$', 'asshole', 'Bastard’s'])(
     'holds %p',
     (text) => {
       expect(checkText([text])).toEqual({
@@ -52,25 +52,25 @@ describe('checkText', () => {
     },
   );
 
-  it('holds a word outside the phrase that allows it', () => {
+  test('holds a word outside the phrase that allows it', () => {
     expect(checkText(['pussy willow and pussy']).verdict).toBe('hold');
   });
 
-  it.each(['FUCK', 'Fucking eggs', 'motherfucker', 'cunt!'])('rejects %p', (text) => {
+  test.each(['FUCK', 'Fucking eggs', 'motherfucker', 'cunt!'])('rejects %p', (text) => {
     expect(checkText([text])).toEqual({
       verdict: 'reject',
       reason: 'The text has language that isn’t allowed on Wayside.',
     });
   });
 
-  it.each(['fuuuck', 'f.u.c.k', 'fück', 'ｆｕｃｋ', 'fu\u200dck', 'cun7'])(
+  test.each(['fuuuck', 'f.u.c.k', 'fück', 'ｆｕｃｋ', 'fu\u200dck', 'cun7'])(
     'rejects the disguised word %p',
     (text) => {
       expect(checkText([text]).verdict).toBe('reject');
     },
   );
 
-  it('returns the most severe verdict of all texts', () => {
+  test('returns the most severe verdict of all texts', () => {
     expect(checkText(['Eggs', 'shit', 'fuck']).verdict).toBe('reject');
   });
 });

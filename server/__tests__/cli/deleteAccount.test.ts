@@ -1,19 +1,15 @@
 import { deleteAccountCommand } from '../../src/cli/deleteAccount';
 import { createTestUser } from '../support/builders';
-import { dependencies, queryRows, setUpTestServer } from '../support/testServer';
+import { queryRows, runCommand, setUpTestServer } from '../support/testServer';
 
 setUpTestServer();
-
-async function runDeleteAccount(args) {
-  return deleteAccountCommand.prepareOperation(args)(dependencies.database);
-}
 
 describe('delete-account', () => {
   test('deletes only the account with the email, ignoring case', async () => {
     await createTestUser({ email: 'robin@wayside.test' });
     const otherUser = await createTestUser();
 
-    await runDeleteAccount(['Robin@Wayside.test']);
+    await runCommand(deleteAccountCommand, ['Robin@Wayside.test']);
 
     expect(await queryRows('SELECT id FROM users')).toEqual([{ id: otherUser.id }]);
   });
@@ -23,6 +19,6 @@ describe('delete-account', () => {
     [['%'], '<email> must be an email address'],
     [[], 'expected one <email> argument'],
   ])('rejects the arguments %j', async (args, expectedMessage) => {
-    await expect(runDeleteAccount(args)).rejects.toThrow(expectedMessage);
+    await expect(runCommand(deleteAccountCommand, args)).rejects.toThrow(expectedMessage);
   });
 });

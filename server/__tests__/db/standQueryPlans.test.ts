@@ -1,9 +1,8 @@
 import { findStandDetail } from '../../src/db/standDetail';
 import { parseStandSearch } from '../../src/routes/standSearchParsing';
 import { listClusters, listStands } from '../../src/services/standSearch';
-import { PEACHAM } from '../support/builders';
+import { createTestStands, PEACHAM } from '../support/builders';
 import { countStandRowsRead } from '../support/queryPlans';
-import { createTestStands } from '../support/standSearch';
 import { queryRows, setUpTestServer } from '../support/testServer';
 
 setUpTestServer();

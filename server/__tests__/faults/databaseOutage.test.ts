@@ -1,12 +1,12 @@
 import { queryRows } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
 import { setUpDeployment } from './support/deployment';
 import { COMMIT_OUTCOMES, createTransactionBarrier } from './support/transactionBarrier';
-import { waitUntil } from './support/waitUntil';
 import { prepareStandSubmission, prepareStandUpdate } from './support/writes';
 
 const { server, databaseProxy, mailServer, createServerProcess, waitForJobs } = setUpDeployment();
 
-/** A pool can hand out a broken connection once, so this retries a 503 as the app does. */
+/** A pool can return a broken connection once, so this retries a 503 as the app does. */
 async function sendWithRetries(write) {
   let response;
   await waitUntil('the response is not 503', async () => {

@@ -122,7 +122,7 @@ describe.each(listRouterRoutes())('%s', (route) => {
         const { status } = await sendRequest(fixture, request);
 
         expect(status).toBeLessThan(500);
-        // A deletion or a decision has used up its row, or the session.
+        // A deletion or a decision has invalidated its row or the session.
         if (status === 204) {
           await resetFixture();
         }

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { countRows, listMediaKeys } from '../support/storedData';
 import { dependencies, queryRows } from '../support/testServer';
 import { setUpDeployment } from './support/deployment';
 import { preparePhotoUpload } from './support/writes';
@@ -19,15 +20,7 @@ function createStripedPng() {
     .toBuffer();
 }
 
-async function listMediaFiles() {
-  const keys = [];
-  for await (const { key } of dependencies.mediaStorage.listFiles()) {
-    keys.push(key);
-  }
-  return keys;
-}
-
-/** A file in the directory's place fails for every user, whereas root ignores permission bits. */
+/** A file at the directory's path fails for every user, whereas root ignores permission bits. */
 async function runWithoutMediaDirectory(operation) {
   const { mediaDirectory } = dependencies.config;
   await mkdir(mediaDirectory, { recursive: true });
@@ -80,6 +73,7 @@ describe('an upload that fills the disk', () => {
     const { status, body } = await upload.sendRequest(server);
 
     expect([status, body.error?.message]).toEqual([503, `the ${location} is not writable`]);
-    expect([await queryRows('SELECT FROM photos'), await listMediaFiles()]).toEqual([[], []]);
+    expect(await countRows('photos')).toBe(0);
+    expect(await listMediaKeys()).toEqual([]);
   });
 });

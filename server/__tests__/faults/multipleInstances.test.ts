@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { createTestUser, PEACHAM } from '../support/builders';
-import { getSortedStatuses } from '../support/moderation';
-import { moveNorth } from '../support/submissions';
+import { consumePhotoQuota, createTestUser, offsetNorth, PEACHAM } from '../support/builders';
+import { getSortedStatuses } from '../support/requests';
 import { queryRows } from '../support/testServer';
 import { setUpDeployment } from './support/deployment';
 import { preparePhotoUpload, prepareStandSubmission, prepareStandUpdate } from './support/writes';
@@ -66,11 +65,7 @@ test('the instances together send five sign-in codes to one address', async () =
 
 test('the instances share the daily photo quota', async () => {
   const user = await createTestUser();
-  await queryRows(
-    `INSERT INTO creations (resource_type, id, user_id)
-     SELECT 'photo', gen_random_uuid(), $1 FROM generate_series(1, 49)`,
-    [user.id],
-  );
+  await consumePhotoQuota(user, 49);
 
   const responses = await sendToBothInstances(4, () => preparePhotoUpload({ user }));
   await waitForJobs();
@@ -82,7 +77,7 @@ test('the instances together approve five stands of one user in a day', async ()
   const user = await createTestUser();
 
   await sendToBothInstances(8, (index) =>
-    prepareStandSubmission({ user, ...moveNorth(PEACHAM, index * 200) }),
+    prepareStandSubmission({ user, ...offsetNorth(PEACHAM, index * 200) }),
   );
 
   expect(await countCheckedStands()).toEqual([

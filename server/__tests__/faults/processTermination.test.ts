@@ -4,9 +4,9 @@ import sharp from 'sharp';
 import { createTestUser } from '../support/builders';
 import { createJpeg } from '../support/images';
 import { queryRows } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
 import { setUpDeployment } from './support/deployment';
 import { COMMIT_OUTCOMES, createTransactionBarrier } from './support/transactionBarrier';
-import { waitUntil } from './support/waitUntil';
 import { preparePhotoUpload, prepareStandSubmission, prepareStandUpdate } from './support/writes';
 
 const CONTENT_TABLES = ['stands', 'photos', 'stand_updates'];

@@ -14,7 +14,7 @@ function findBounds(query) {
 }
 
 describe('geocodeQuery', () => {
-  it.each([
+  test.each([
     'Peacham',
     'peacham vt',
     '  PEACHAM ,  Vermont ',
@@ -27,7 +27,7 @@ describe('geocodeQuery', () => {
     expect(findLabels(query)[0]).toBe('Peacham, VT');
   });
 
-  it.each([
+  test.each([
     'Peacha',
     'Peacham, V',
     'Peacham, Verm',
@@ -38,7 +38,7 @@ describe('geocodeQuery', () => {
     expect(findLabels(query)[0]).toBe('Peacham, VT');
   });
 
-  it.each([
+  test.each([
     ['Montréal QC', 'Montréal, QC'],
     ['montreal, quebec, canada', 'Montréal, QC'],
     ['Saint Louis', 'St. Louis, MO'],
@@ -59,7 +59,7 @@ describe('geocodeQuery', () => {
     expect(findLabels(query)[0]).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['05862', 'Peacham, VT 05862'],
     ['05862-1234', 'Peacham, VT 05862'],
     ['Burlington, VT 05401, USA', 'Burlington, VT 05401'],
@@ -71,19 +71,19 @@ describe('geocodeQuery', () => {
     expect(findLabels(query)[0]).toBe(expected);
   });
 
-  it('prefers a named town to the area of a Canadian postal code', () => {
+  test('prefers a named town to the area of a Canadian postal code', () => {
     expect(findLabels('St. Jacobs, ON N0B 2N0')[0]).toBe('St. Jacobs, ON');
   });
 
-  it('uses the Canadian postal code when the named town is unknown', () => {
+  test('uses the Canadian postal code when the named town is unknown', () => {
     expect(findLabels('Zzyzzx, ON N0B 2N0')).toEqual(['N0B, ON']);
   });
 
-  it('completes a ZIP code', () => {
+  test('completes a ZIP code', () => {
     expect(findLabels('0586')).toContain('Peacham, VT 05862');
   });
 
-  it.each(['name', 'code'])('ranks every region first for its %s', (field) => {
+  test.each(['name', 'code'])('ranks every region first for its %s', (field) => {
     const { regions } = readDataFile('gazetteer');
 
     const labels = regions.map((region) => findLabels(region[field], PEACHAM)[0]);
@@ -91,7 +91,7 @@ describe('geocodeQuery', () => {
     expect(labels).toEqual(regions.map((region) => region.name));
   });
 
-  it('ranks every town first for its own label', () => {
+  test('ranks every town first for its own label', () => {
     const labels = readDataFile('gazetteer').towns.map(
       ([name, regionCode]) => `${name}, ${regionCode}`,
     );
@@ -99,49 +99,49 @@ describe('geocodeQuery', () => {
     expect(labels.filter((label) => findLabels(label, PEACHAM)[0] !== label)).toEqual([]);
   });
 
-  it('ranks equal names by population without an origin', () => {
+  test('ranks equal names by population without an origin', () => {
     expect(findLabels('Portland').slice(0, 2)).toEqual(['Portland, OR', 'Portland, ME']);
   });
 
-  it('ranks equal names by distance from the origin', () => {
+  test('ranks equal names by distance from the origin', () => {
     expect(findLabels('Portland', PEACHAM).slice(0, 2)).toEqual(['Portland, ME', 'Portland, CT']);
   });
 
-  it('ranks a nearby completion above a larger distant one', () => {
+  test('ranks a nearby completion above a larger distant one', () => {
     expect(findLabels('burl', PEACHAM)[0]).toBe('Burlington, VT');
   });
 
-  it('ranks an exact name above a larger completion', () => {
+  test('ranks an exact name above a larger completion', () => {
     expect(findLabels('Jackson')[0]).toBe('Jackson, MS');
   });
 
-  it('completes "st" both literally and as "Saint"', () => {
+  test('completes "st" both literally and as "Saint"', () => {
     expect(findLabels('st')).toEqual(expect.arrayContaining(['Stockton, CA', 'Saint Paul, MN']));
   });
 
-  it('lists a region once when its code and its name match', () => {
+  test('lists a region once when its code and its name match', () => {
     expect(findLabels('ca').filter((label) => label === 'California')).toHaveLength(1);
   });
 
-  it.each(['Springfield', 'sa', '0'])('limits the results for %p to 8', (query) => {
+  test.each(['Springfield', 'sa', '0'])('limits the results for %p to 8', (query) => {
     expect(findLabels(query)).toHaveLength(8);
   });
 
-  it.each(['', ' , ', 'zzyzzx', '00000', 'Peacham, TX', 'constructor'])(
+  test.each(['', ' , ', 'zzyzzx', '00000', 'Peacham, TX', 'constructor'])(
     'finds nothing for %p',
     (query) => {
       expect(findLabels(query)).toEqual([]);
     },
   );
 
-  it.each(['Peacham', '05862', 'Caledonia County', 'Vermont'])(
+  test.each(['Peacham', '05862', 'Caledonia County', 'Vermont'])(
     'returns a bbox for %p that contains the village of Peacham',
     (query) => {
       expect(isInBounds(PEACHAM, findBounds(query))).toBe(true);
     },
   );
 
-  it.each([
+  test.each([
     ['Chicago', 'Peacham'],
     ['Illinois', 'Chicago'],
     ['N0B', 'M5V'],
@@ -153,14 +153,14 @@ describe('geocodeQuery', () => {
 });
 
 describe('reverseGeocode', () => {
-  it.each([
+  test.each([
     ['Near Peacham, VT', PEACHAM],
     ['Near Elora, ON', { lat: 43.68, lng: -80.44 }],
   ])('returns %p', (expected, coordinates) => {
     expect(gazetteer.reverseGeocode(coordinates)).toBe(expected);
   });
 
-  it('returns null far from every town of a supported country', () => {
+  test('returns null far from every town of a supported country', () => {
     expect(gazetteer.reverseGeocode({ lat: 48.86, lng: 2.35 })).toBeNull();
   });
 });

@@ -5,17 +5,17 @@ const SOUTH_OF_BORDER = { lat: 31.7747, lng: -107.3 };
 const landIndex = loadLandIndex();
 
 describe('measureDistanceToLand', () => {
-  it('returns 0 on land', () => {
+  test('returns 0 on land', () => {
     expect(landIndex.measureDistanceToLand({ lat: 44.33, lng: -72.17 }, 1500)).toBe(0);
   });
 
-  it('returns the distance to the nearest edge', () => {
+  test('returns the distance to the nearest edge', () => {
     const distanceMeters = landIndex.measureDistanceToLand(SOUTH_OF_BORDER, 1500);
 
     expect(Math.abs(distanceMeters - 1000)).toBeLessThan(150);
   });
 
-  it('returns null beyond maxMeters', () => {
+  test('returns null beyond maxMeters', () => {
     expect(landIndex.measureDistanceToLand(SOUTH_OF_BORDER, 700)).toBeNull();
   });
 });

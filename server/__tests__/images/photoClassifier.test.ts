@@ -6,7 +6,7 @@ const classifier = createPhotoClassifier();
 afterAll(() => classifier.close());
 
 describe('classifyPhoto', () => {
-  it.each(['MobileNetV2', 'MobileNetV2Mid'])(
+  test.each(['MobileNetV2', 'MobileNetV2Mid'])(
     'scores two color fields low with %s',
     async (modelName) => {
       const { porn, hentai, sexy } = await classifier.classifyPhoto(await createJpeg(), modelName);

@@ -27,7 +27,7 @@ async function readColor(image, left, top) {
 }
 
 describe('convertPhoto', () => {
-  it.each([
+  test.each([
     ['JPEG', createJpeg],
     ['PNG', createPng],
     ['WebP', createWebp],
@@ -39,7 +39,7 @@ describe('convertPhoto', () => {
     expect(await readColor(image, 10, 10)).toEqual([1, 0, 0]);
   });
 
-  it('scales the long side down to 1,600 px', async () => {
+  test('scales the long side down to 1,600 px', async () => {
     const photo = await convertContent(createJpeg({ width: 2400, height: 1800 }));
 
     const expected = { width: 1600, height: 1200 };
@@ -47,13 +47,13 @@ describe('convertPhoto', () => {
     expect(await sharp(photo.image).metadata()).toMatchObject(expected);
   });
 
-  it('does not enlarge an image of the minimum size', async () => {
+  test('does not enlarge an image of the minimum size', async () => {
     const size = { width: 400, height: 400 };
 
     expect(await convertContent(createJpeg(size))).toMatchObject(size);
   });
 
-  it('creates a 400 px thumbnail', async () => {
+  test('creates a 400 px thumbnail', async () => {
     const { thumbnail } = await convertContent(createJpeg({ width: 800, height: 600 }));
 
     expect(await sharp(thumbnail).metadata()).toMatchObject({
@@ -63,14 +63,14 @@ describe('convertPhoto', () => {
     });
   });
 
-  it('applies the EXIF orientation', async () => {
+  test('applies the EXIF orientation', async () => {
     const photo = await convertContent(createJpeg({ width: 800, height: 600, orientation: 6 }));
 
     expect(photo).toMatchObject({ width: 600, height: 800 });
     expect(await readColor(photo.image, 590, 10)).toEqual([1, 0, 0]);
   });
 
-  it.each(['exif', 'icc'])('strips %s metadata', async (field) => {
+  test.each(['exif', 'icc'])('strips %s metadata', async (field) => {
     const original = await createJpeg({ hasGps: true, orientation: 3 });
 
     const { image, thumbnail } = await convertContent(original);
@@ -80,13 +80,13 @@ describe('convertPhoto', () => {
     expect(await sharp(thumbnail).metadata()).not.toHaveProperty(field);
   });
 
-  it('flattens transparency onto white', async () => {
+  test('flattens transparency onto white', async () => {
     const { image } = await convertContent(createTransparentPng());
 
     expect(await readColor(image, 10, 10)).toEqual([1, 1, 1]);
   });
 
-  it.each([
+  test.each([
     ['an empty file', 'unsupported_image_type', () => ''],
     ['a text file', 'unsupported_image_type', () => 'Fresh eggs'],
     ['an SVG', 'unsupported_image_type', createSvg],
@@ -115,7 +115,7 @@ describe('convertPhoto', () => {
     await expect(convertContent(createContent())).rejects.toMatchObject({ code });
   });
 
-  it('names the size of an image with a 399 px side', async () => {
+  test('names the size of an image with a 399 px side', async () => {
     await expect(convertContent(createJpeg({ width: 800, height: 399 }))).rejects.toMatchObject({
       code: 'image_too_small',
       message: 'the short side must be at least 400 pixels; received 800 x 399',
@@ -124,13 +124,13 @@ describe('convertPhoto', () => {
 });
 
 describe('checkPhotoSafety', () => {
-  it('approves a harmless image', async () => {
+  test('approves a harmless image', async () => {
     const { image } = await convertContent(createJpeg());
 
     expect(await processor.checkPhotoSafety(image)).toEqual({ verdict: 'approve' });
   });
 
-  it('approves a grayscale image', async () => {
+  test('approves a grayscale image', async () => {
     const original = sharp(await createJpeg())
       .toColorspace('b-w')
       .toBuffer();
@@ -139,7 +139,7 @@ describe('checkPhotoSafety', () => {
     expect(await processor.checkPhotoSafety(image)).toEqual({ verdict: 'approve' });
   });
 
-  it('throws for bytes that are not an image', async () => {
+  test('throws for bytes that are not an image', async () => {
     await expect(processor.checkPhotoSafety(Buffer.from('Fresh eggs'))).rejects.toMatchObject({
       message: expect.stringContaining('unsupported image format'),
     });

@@ -25,7 +25,7 @@ async function runBlockedTask() {
 }
 
 describe('createWorkerThread', () => {
-  it('runs concurrent tasks in one thread', async () => {
+  test('runs concurrent tasks in one thread', async () => {
     const [firstId, secondId] = await Promise.all([
       thread.runTask('getThreadId'),
       thread.runTask('getThreadId'),
@@ -34,15 +34,15 @@ describe('createWorkerThread', () => {
     expect(secondId).toBe(firstId);
   });
 
-  it('rejects a task whose thread exits', async () => {
+  test('rejects a task whose thread exits', async () => {
     await expect(thread.runTask('exitThread')).rejects.toThrow('worker exited with code: 1');
   });
 
-  it('rejects a task that times out', async () => {
+  test('rejects a task that times out', async () => {
     await expect(runBlockedTask()).rejects.toMatchObject({ name: 'AbortError' });
   });
 
-  it('runs a task that was queued behind a crash', async () => {
+  test('runs a task that was queued behind a crash', async () => {
     const results = await Promise.allSettled([
       thread.runTask('exitThread'),
       thread.runTask('getThreadId'),
@@ -51,13 +51,13 @@ describe('createWorkerThread', () => {
     expect(results.map((result) => result.status)).toEqual(['rejected', 'fulfilled']);
   });
 
-  it('runs the next task after a timeout', async () => {
+  test('runs the next task after a timeout', async () => {
     await Promise.allSettled([runBlockedTask()]);
 
     await expect(thread.runTask('getThreadId')).resolves.toBeGreaterThan(0);
   });
 
-  it('rejects a task after close', async () => {
+  test('rejects a task after close', async () => {
     await thread.close();
 
     await expect(thread.runTask('getThreadId')).rejects.toThrow('worker thread is closed');

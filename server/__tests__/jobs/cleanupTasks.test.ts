@@ -1,6 +1,6 @@
 import { utimes } from 'node:fs/promises';
 import path from 'node:path';
-import { addMinutes, subDays, subHours } from 'date-fns';
+import { addMinutes, addSeconds, subDays, subHours } from 'date-fns';
 import { createStoragePath, getPhotoKey, PHOTO_VARIANTS } from '../../src/adapters/mediaStorage';
 import {
   createTestCheckIn,
@@ -10,6 +10,8 @@ import {
   createTestUser,
   insertRow,
 } from '../support/builders';
+import { formatUtcDate } from '../support/dates';
+import { countRows, listMediaKeys } from '../support/storedData';
 import {
   dependencies,
   logLines,
@@ -19,6 +21,7 @@ import {
   runTask,
   setUpTestServer,
 } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
 
 setUpTestServer();
 
@@ -34,14 +37,6 @@ function getPhotoKeys({ storagePath }) {
   return PHOTO_VARIANTS.map((variant) => getPhotoKey(storagePath, variant));
 }
 
-async function listFileKeys() {
-  const keys = [];
-  for await (const { key } of dependencies.mediaStorage.listFiles()) {
-    keys.push(key);
-  }
-  return keys.sort();
-}
-
 describe('delete_photo_files', () => {
   test('deletes the files of a deleted photo and no others', async () => {
     const deletedPhoto = await createTestPhoto(stand, user);
@@ -50,16 +45,14 @@ describe('delete_photo_files', () => {
 
     await runJobs();
 
-    expect(await listFileKeys()).toEqual(getPhotoKeys(otherPhoto));
+    expect(await listMediaKeys()).toEqual(getPhotoKeys(otherPhoto));
   });
 });
 
 describe('delete_expired_data', () => {
-  /** Returns the date `ageDays` before today in UTC-12. */
-  function formatPlanDate(ageDays) {
-    return subHours(new Date(), 12 + ageDays * 24)
-      .toISOString()
-      .slice(0, 10);
+  /** Returns the date `ageDays` before `time` in UTC-12. */
+  function formatPlanDate(ageDays, time = new Date()) {
+    return formatUtcDate(-ageDays, subHours(time, 12));
   }
 
   test('deletes only expired sign-in codes', async () => {
@@ -93,10 +86,15 @@ describe('delete_expired_data', () => {
 
     await runTask('delete_expired_data');
 
-    expect(await queryRows('SELECT FROM sessions')).toHaveLength(rowCount);
+    expect(await countRows('sessions')).toBe(rowCount);
   });
 
   test('deletes a plan once it is more than 7 days old in every time zone', async () => {
+    // The task reads PostgreSQL's clock, which a test cannot set.
+    await waitUntil(
+      'the date in UTC-12 is constant for the next 20 seconds',
+      () => formatPlanDate(0) === formatPlanDate(0, addSeconds(new Date(), 20)),
+    );
     const retainedDate = formatPlanDate(7);
     for (const date of [retainedDate, formatPlanDate(8)]) {
       await insertRow('plan_stops', { userId: user.id, date, standId: stand.id, stopOrder: 0 });
@@ -139,7 +137,7 @@ describe('delete_expired_data', () => {
 
     await runTask('delete_expired_data');
 
-    expect(await listFileKeys()).toEqual(getPhotoKeys(recentPhoto));
+    expect(await listMediaKeys()).toEqual(getPhotoKeys(recentPhoto));
   });
 
   test("counts a photo's retention from its rejection, not its upload", async () => {
@@ -161,7 +159,7 @@ describe('delete_expired_data', () => {
 
     await runTask('delete_expired_data');
 
-    expect(await queryRows('SELECT FROM photos')).toHaveLength(rowCount);
+    expect(await countRows('photos')).toBe(rowCount);
   });
 
   test.each([
@@ -198,7 +196,7 @@ describe('delete_orphaned_files', () => {
 
   async function backdateFiles() {
     const time = subDays(new Date(), 2);
-    for (const key of await listFileKeys()) {
+    for (const key of await listMediaKeys()) {
       await utimes(path.join(dependencies.config.mediaDirectory, key), time, time);
     }
   }
@@ -212,7 +210,7 @@ describe('delete_orphaned_files', () => {
 
     await runTask('delete_orphaned_files');
 
-    expect(await listFileKeys()).toEqual(getPhotoKeys(photo));
+    expect(await listMediaKeys()).toEqual(getPhotoKeys(photo));
   });
 
   test('keeps the file of an upload in progress', async () => {
@@ -221,7 +219,7 @@ describe('delete_orphaned_files', () => {
 
     await runTask('delete_orphaned_files');
 
-    expect(await listFileKeys()).toContain(key);
+    expect(await listMediaKeys()).toContain(key);
   });
 
   test('keeps a file that the server did not create', async () => {
@@ -230,7 +228,7 @@ describe('delete_orphaned_files', () => {
 
     await runTask('delete_orphaned_files');
 
-    expect(await listFileKeys()).toContain(key);
+    expect(await listMediaKeys()).toContain(key);
   });
 
   test('logs an error instead of deleting when the database has no photos', async () => {
@@ -240,7 +238,7 @@ describe('delete_orphaned_files', () => {
 
     await runTask('delete_orphaned_files');
 
-    expect(await listFileKeys()).toEqual(getPhotoKeys(photo));
+    expect(await listMediaKeys()).toEqual(getPhotoKeys(photo));
     expect(logLines.join()).toContain('MEDIA_DIRECTORY');
   });
 
@@ -249,10 +247,10 @@ describe('delete_orphaned_files', () => {
       await createFile(getPhotoKey(createStoragePath(), 'image'));
     }
     await backdateFiles();
-    const expectedKeys = await listFileKeys();
+    const expectedKeys = await listMediaKeys();
 
     await runTask('delete_orphaned_files');
 
-    expect(await listFileKeys()).toEqual(expectedKeys);
+    expect(await listMediaKeys()).toEqual(expectedKeys);
   });
 });

@@ -6,7 +6,7 @@ import {
   createTestUpdate,
   createTestUser,
 } from '../support/builders';
-import { postPhoto } from '../support/submissions';
+import { postPhoto } from '../support/requests';
 import {
   dependencies,
   queryRows,
@@ -26,7 +26,7 @@ beforeEach(async () => {
   stand = await createTestStand();
 });
 
-async function getOutcome(table, { id }) {
+async function readOutcome(table, { id }) {
   const [row] = await queryRows(`SELECT status, held_at FROM ${table} WHERE id = $1`, [id]);
   return row.held_at ? 'held' : row.status;
 }
@@ -83,7 +83,7 @@ describe('the photo check', () => {
 
     await runJobs();
 
-    expect(await getOutcome('photos', photo)).toBe(expectedOutcome);
+    expect(await readOutcome('photos', photo)).toBe(expectedOutcome);
   });
 
   test('rejects a severe word in the caption', async () => {
@@ -92,7 +92,7 @@ describe('the photo check', () => {
 
     await runJobs();
 
-    expect(await getOutcome('photos', photo)).toBe('rejected');
+    expect(await readOutcome('photos', photo)).toBe('rejected');
   });
 
   test('keeps a decision made while the classifier ran', async () => {
@@ -104,7 +104,7 @@ describe('the photo check', () => {
 
     await runJobs();
 
-    expect(await getOutcome('photos', photo)).toBe('rejected');
+    expect(await readOutcome('photos', photo)).toBe('rejected');
   });
 
   test('neither holds nor publishes an uncertain proof photo', async () => {
@@ -113,7 +113,7 @@ describe('the photo check', () => {
 
     await runJobs();
 
-    expect(await getOutcome('photos', photo)).toBe('approved');
+    expect(await readOutcome('photos', photo)).toBe('approved');
     await requestAsGuest().get(`/photos/${photo.id}/image`).expect(404);
   });
 });
@@ -128,7 +128,7 @@ describe('the update check', () => {
 
     await runJobs();
 
-    expect(await getOutcome('stand_updates', update)).toBe(expectedOutcome);
+    expect(await readOutcome('stand_updates', update)).toBe(expectedOutcome);
   });
 
   test('does not wait for the update’s photo', async () => {
@@ -137,7 +137,7 @@ describe('the update check', () => {
 
     await runJobs();
 
-    expect(await getOutcome('stand_updates', update)).toBe('approved');
+    expect(await readOutcome('stand_updates', update)).toBe('approved');
   });
 });
 
@@ -150,7 +150,7 @@ describe('a check that crashes', () => {
 
     await runAttempts(2);
 
-    expect(await getOutcome('photos', photo)).toBe('approved');
+    expect(await readOutcome('photos', photo)).toBe('approved');
   });
 
   test.each([
@@ -162,7 +162,7 @@ describe('a check that crashes', () => {
 
     await runAttempts(attemptCount);
 
-    expect(await getOutcome('photos', photo)).toBe(expectedOutcome);
+    expect(await readOutcome('photos', photo)).toBe(expectedOutcome);
   });
 
   test('does not hold a proof photo', async () => {
@@ -171,7 +171,7 @@ describe('a check that crashes', () => {
 
     await runAttempts(3);
 
-    expect(await getOutcome('photos', photo)).toBe('pending');
+    expect(await readOutcome('photos', photo)).toBe('pending');
   });
 });
 
@@ -191,7 +191,7 @@ describe.each([
 
     await runTask('recover_stalled_checks');
 
-    expect(await getOutcome(table, item)).toBe(expectedOutcome);
+    expect(await readOutcome(table, item)).toBe(expectedOutcome);
   });
 });
 
@@ -201,5 +201,5 @@ test('recover_stalled_checks does not hold a proof photo', async () => {
 
   await runTask('recover_stalled_checks');
 
-  expect(await getOutcome('photos', photo)).toBe('pending');
+  expect(await readOutcome('photos', photo)).toBe('pending');
 });

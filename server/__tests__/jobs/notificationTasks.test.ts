@@ -1,12 +1,12 @@
+import { enqueueDeliveries } from '../../src/db/notifications';
 import {
+  createFollower,
   createOwnedStand,
   createTestStand,
   createTestUpdate,
-  createTestUser,
   insertRow,
 } from '../support/builders';
 import { dependencies, queryRows, runJobs, setUpTestServer } from '../support/testServer';
-import { enqueueDeliveries } from '../../src/db/notifications';
 
 setUpTestServer();
 
@@ -14,12 +14,6 @@ let stand;
 let owner;
 let follower;
 let update;
-
-async function createFollower(followedStand = stand) {
-  const user = await createTestUser({ notifyUpdates: true });
-  await insertRow('follows', { userId: user.id, standId: followedStand.id });
-  return user;
-}
 
 function setUpdateStatus(status) {
   return queryRows('UPDATE stand_updates SET status = $1 WHERE id = $2', [status, update.id]);
@@ -31,7 +25,7 @@ function getNotifiedUserIds() {
 
 beforeEach(async () => {
   ({ stand, owner } = await createOwnedStand());
-  follower = await createFollower();
+  follower = await createFollower(stand);
   update = await createTestUpdate(stand, owner, { status: 'pending', heldAt: new Date() });
 });
 
@@ -124,7 +118,7 @@ test('does not notify again when the fan-out is retried after its deliveries', a
 });
 
 test('retries only the recipient whose delivery failed', async () => {
-  await createFollower();
+  await createFollower(stand);
   dependencies.pushService.send.mockRejectedValueOnce(new Error('mailbox unavailable'));
   await setUpdateStatus('approved');
 

@@ -1,12 +1,12 @@
 import {
+  applyDecision,
   createContent,
   fetchQueue,
-  fetchStand,
-  readRow,
+  postReportAsNewUser,
   reportContent,
-  sendDecision,
-  sendReport,
 } from '../support/moderation';
+import { fetchStand } from '../support/requests';
+import { readRow } from '../support/storedData';
 import { queryRows, setUpTestServer } from '../support/testServer';
 
 const THREE_INCORRECT = ['incorrect', 'incorrect', 'incorrect'];
@@ -46,43 +46,48 @@ describe.each([
   test('stays hidden for a private report that arrived after it was hidden', async () => {
     const [first, second] = await reportContent(content, [...THREE_INCORRECT, 'private']);
 
-    await sendDecision(`reports/${first.id}/reject`);
-    await sendDecision(`reports/${second.id}/reject`);
+    await applyDecision(`reports/${first.id}/reject`);
+    await applyDecision(`reports/${second.id}/reject`);
 
     expect(await readStatus(content)).toBe(hiddenStatus);
   });
 
   test('is hidden by three simultaneous reports', async () => {
-    await Promise.all([1, 2, 3].map(() => sendReport({ ...content.target, reason: 'unsafe' })));
+    await Promise.all(
+      [1, 2, 3].map(() => postReportAsNewUser({ ...content.target, reason: 'unsafe' })),
+    );
 
     expect(await readStatus(content)).toBe(hiddenStatus);
   });
 
   test('does not count a dismissed report', async () => {
     const [report] = await reportContent(content, ['incorrect', 'incorrect']);
-    await sendDecision(`reports/${report.id}/reject`);
+    await applyDecision(`reports/${report.id}/reject`);
 
     await reportContent(content, ['incorrect']);
 
     expect(await readStatus(content)).toBe('approved');
   });
 
-  test.each(['approve', 'reject'])('returns when %s leaves two open reports', async (action) => {
-    const [report] = await reportContent(content, THREE_INCORRECT);
+  test.each(['approve', 'reject'])(
+    'is restored when %s leaves two open reports',
+    async (action) => {
+      const [report] = await reportContent(content, THREE_INCORRECT);
 
-    await sendDecision(`reports/${report.id}/${action}`);
+      await applyDecision(`reports/${report.id}/${action}`);
 
-    expect(await readRow(content.table, content.id)).toMatchObject({
-      status: 'approved',
-      held_at: null,
-      check_reason: null,
-    });
-  });
+      expect(await readRow(content.table, content.id)).toMatchObject({
+        status: 'approved',
+        held_at: null,
+        check_reason: null,
+      });
+    },
+  );
 
   test.each(['private', 'unsafe'])('stays hidden while a %s report is open', async (reason) => {
     const [report] = await reportContent(content, ['incorrect', 'incorrect', reason]);
 
-    await sendDecision(`reports/${report.id}/reject`);
+    await applyDecision(`reports/${report.id}/reject`);
 
     expect(await readStatus(content)).toBe(hiddenStatus);
   });
@@ -93,10 +98,10 @@ describe.each([
       'incorrect',
       'incorrect',
     ]);
-    await sendDecision(`reports/${approvedReport.id}/approve`);
+    await applyDecision(`reports/${approvedReport.id}/approve`);
 
     for (const report of otherReports) {
-      await sendDecision(`reports/${report.id}/reject`);
+      await applyDecision(`reports/${report.id}/reject`);
     }
 
     expect(await readStatus(content)).toBe(removedStatus);
@@ -128,7 +133,7 @@ describe.each(['photo', 'update'])('a %s that reports withdrew', (type) => {
     ['dismissed', 'approve'],
     ['resolved', 'reject'],
   ])('has its reports %s on %s', async (status, action) => {
-    await sendDecision(`${type}s/${content.id}/${action}`);
+    await applyDecision(`${type}s/${content.id}/${action}`);
 
     const rows = await Promise.all(reports.map((report) => readRow('reports', report.id)));
     expect(rows).toMatchObject([{ status }, { status }, { status }]);
@@ -148,22 +153,22 @@ describe('a stand that reports hid', () => {
     expect(await fetchQueue('hidden')).toMatchObject([{ id: content.id, hiddenBy: 'reports' }]);
   });
 
-  test('does not return automatically once a moderator has hidden it too', async () => {
-    await sendDecision(`stands/${content.id}/hide`);
+  test('is not restored automatically once a moderator has hidden it too', async () => {
+    await applyDecision(`stands/${content.id}/hide`);
 
-    await sendDecision(`reports/${reports[0].id}/reject`);
+    await applyDecision(`reports/${reports[0].id}/reject`);
 
     expect(await readStatus(content)).toBe('hidden');
   });
 
   test('has its reports dismissed by Restore', async () => {
-    await sendDecision(`stands/${content.id}/restore`);
+    await applyDecision(`stands/${content.id}/restore`);
 
     expect(await readRow('reports', reports[0].id)).toMatchObject({ status: 'dismissed' });
   });
 
   test('is not hidden again by one report after Restore', async () => {
-    await sendDecision(`stands/${content.id}/restore`);
+    await applyDecision(`stands/${content.id}/restore`);
 
     await reportContent(content, ['incorrect']);
 

@@ -7,17 +7,17 @@ import {
   createTestUser,
 } from '../support/builders';
 import {
+  applyDecision,
   createContent,
   createOpenReport,
   fetchQueue,
-  fetchStand,
-  getSortedStatuses,
   HELD,
-  readRow,
   REASON,
   reportContent,
   sendDecision,
 } from '../support/moderation';
+import { fetchStand, fetchSubmissions, getSortedStatuses } from '../support/requests';
+import { countRows, readRow } from '../support/storedData';
 import { queryRows, requestAs, setUpTestServer } from '../support/testServer';
 
 setUpTestServer();
@@ -37,14 +37,14 @@ describe.each([
     ]);
   }
 
-  test('gives one of two simultaneous moderators 409', async () => {
+  test('returns 409 to one of two simultaneous moderators', async () => {
     expect(getSortedStatuses(await sendSimultaneousDecisions())).toEqual([204, 409]);
   });
 
   test('is recorded once for two simultaneous moderators', async () => {
     await sendSimultaneousDecisions();
 
-    expect(await queryRows('SELECT FROM moderation_decisions')).toHaveLength(1);
+    expect(await countRows('moderation_decisions')).toBe(1);
   });
 
   test('is recorded with its moderator, reason and time', async () => {
@@ -81,7 +81,7 @@ describe('a decision on a held item', () => {
   test.each(['stand', 'photo', 'update'])('approves a %s', async (type) => {
     const { id, table } = await createContent(type, HELD);
 
-    await sendDecision(`${type}s/${id}/approve`);
+    await applyDecision(`${type}s/${id}/approve`);
 
     expect(await readRow(table, id)).toMatchObject({
       status: 'approved',
@@ -93,7 +93,7 @@ describe('a decision on a held item', () => {
   test.each(['stand', 'photo', 'update'])('rejects a %s', async (type) => {
     const { id, table } = await createContent(type, HELD);
 
-    await sendDecision(`${type}s/${id}/reject`);
+    await applyDecision(`${type}s/${id}/reject`);
 
     expect(await readRow(table, id)).toMatchObject({
       status: 'rejected',
@@ -104,11 +104,9 @@ describe('a decision on a held item', () => {
 
   test.each(['stand', 'photo'])('shows the reason to the submitter of a %s', async (type) => {
     const { id, author } = await createContent(type, HELD);
-    await sendDecision(`${type}s/${id}/reject`);
+    await applyDecision(`${type}s/${id}/reject`);
 
-    const response = await requestAs(author).get('/me/submissions');
-
-    expect(response.body.items).toMatchObject([{ id, checkReason: REASON }]);
+    expect((await fetchSubmissions(author)).items).toMatchObject([{ id, checkReason: REASON }]);
   });
 
   test('cannot approve an item before its automatic check', async () => {
@@ -131,7 +129,7 @@ describe('approving a report', () => {
     const content = await createContent(type);
     const [report] = await reportContent(content, [reason]);
 
-    await sendDecision(`reports/${report.id}/approve`);
+    await applyDecision(`reports/${report.id}/approve`);
 
     expect(await readRow(content.table, content.id)).toMatchObject({ status });
   });
@@ -143,7 +141,7 @@ describe('approving a report', () => {
     const stand = await createTestStand();
     const report = await createOpenReport(stand, { reason });
 
-    await sendDecision(`reports/${report.id}/approve`);
+    await applyDecision(`reports/${report.id}/approve`);
 
     expect((await readRow('stands', stand.id)).is_hidden_as_private).toBe(expectedValue);
   });
@@ -151,7 +149,7 @@ describe('approving a report', () => {
   test('does not remove the target after the report was dismissed', async () => {
     const stand = await createTestStand();
     const report = await createOpenReport(stand, { reason: 'unsafe' });
-    await sendDecision(`reports/${report.id}/reject`);
+    await applyDecision(`reports/${report.id}/reject`);
 
     await sendDecision(`reports/${report.id}/approve`);
 
@@ -163,7 +161,7 @@ describe('Hide and Restore', () => {
   test('lists a hidden stand with the moderator’s reason', async () => {
     const stand = await createTestStand();
 
-    await sendDecision(`stands/${stand.id}/hide`);
+    await applyDecision(`stands/${stand.id}/hide`);
 
     expect(await fetchQueue('hidden')).toMatchObject([
       { id: stand.id, hiddenBy: 'moderator', hiddenReason: REASON },
@@ -179,9 +177,9 @@ describe('Hide and Restore', () => {
   test('restores the stand unchanged, freshness included', async () => {
     const stand = await createTestStand({ updatedAt: '2026-01-01T00:00:00Z' });
     const expectedStand = await fetchStand(stand);
-    await sendDecision(`stands/${stand.id}/hide`);
+    await applyDecision(`stands/${stand.id}/hide`);
 
-    await sendDecision(`stands/${stand.id}/restore`);
+    await applyDecision(`stands/${stand.id}/restore`);
 
     expect(await fetchStand(stand)).toEqual(expectedStand);
   });
@@ -198,8 +196,8 @@ describe('Hide and Restore', () => {
   test('records both decisions', async () => {
     const stand = await createTestStand();
 
-    await sendDecision(`stands/${stand.id}/hide`);
-    await sendDecision(`stands/${stand.id}/restore`);
+    await applyDecision(`stands/${stand.id}/hide`);
+    await applyDecision(`stands/${stand.id}/restore`);
 
     expect(await queryRows('SELECT action FROM moderation_decisions ORDER BY id')).toEqual([
       { action: 'hide' },

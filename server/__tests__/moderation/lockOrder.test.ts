@@ -2,10 +2,10 @@ import {
   createOwnedStand,
   createTestClaim,
   createTestGoodsItem,
+  createTestModerator,
   createTestPhoto,
   createTestUpdate,
   createTestUser,
-  createTestModerator,
 } from '../support/builders';
 import { createOpenReport, HELD } from '../support/moderation';
 import { requestAs, setUpTestServer } from '../support/testServer';
@@ -39,14 +39,12 @@ async function buildModerationRequests({ stand, owner }, otherStand) {
     reason: 'private',
   });
   return [
-    requestAs(visitor)
-      .post('/reports')
-      .send({
-        targetType: 'stand',
-        targetId: stand.id,
-        reason: 'duplicate',
-        duplicateOfId: otherStand.id,
-      }),
+    requestAs(visitor).post('/reports').send({
+      targetType: 'stand',
+      targetId: stand.id,
+      reason: 'duplicate',
+      duplicateOfId: otherStand.id,
+    }),
     requestAs(moderator).post(`/moderation/claims/${claim.id}/approve`),
     requestAs(moderator)
       .post(`/moderation/stands/${stand.id}/merge`)

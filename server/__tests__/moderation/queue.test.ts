@@ -27,10 +27,6 @@ beforeEach(async () => {
   moderator = await createTestModerator();
 });
 
-function subtractHours(hourCount) {
-  return subHours(new Date(), hourCount);
-}
-
 describe.each([
   ['held', (heldAt) => createTestStand({ ...HELD, heldAt })],
   [
@@ -96,9 +92,9 @@ describe('GET /moderation/held', () => {
   );
 
   test('orders items of all types oldest first', async () => {
-    await createContent('stand', { ...HELD, heldAt: subtractHours(2) });
-    await createContent('photo', { ...HELD, heldAt: subtractHours(1) });
-    await createContent('update', { ...HELD, heldAt: subtractHours(3) });
+    await createContent('stand', { ...HELD, heldAt: subHours(new Date(), 2) });
+    await createContent('photo', { ...HELD, heldAt: subHours(new Date(), 1) });
+    await createContent('update', { ...HELD, heldAt: subHours(new Date(), 3) });
 
     const items = await fetchQueue('held');
 
@@ -153,7 +149,7 @@ describe('GET /moderation/reports', () => {
     for (const [reason, ageHours] of Object.entries(ageHoursByReason)) {
       await createOpenReport(await createTestStand(), {
         reason,
-        createdAt: subtractHours(ageHours),
+        createdAt: subHours(new Date(), ageHours),
       });
     }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createTestModerator, createTestStand, createTestUser } from '../support/builders';
+import { postReport } from '../support/requests';
 import { dependencies, requestAs, runJobs, setUpTestServer } from '../support/testServer';
 
 setUpTestServer();
@@ -14,10 +15,8 @@ beforeEach(async () => {
   stand = await createTestStand();
 });
 
-function sendReport(fields = {}) {
-  return requestAs(reporter)
-    .post('/reports')
-    .send({ targetType: 'stand', targetId: stand.id, reason: 'private', ...fields });
+function reportStand(fields = {}) {
+  return postReport(reporter, { targetId: stand.id, reason: 'private', ...fields });
 }
 
 async function deliverMessages() {
@@ -26,7 +25,7 @@ async function deliverMessages() {
 }
 
 test.each(['private', 'unsafe'])('emails a moderator about a %s report', async (reason) => {
-  await sendReport({ reason });
+  await reportStand({ reason });
 
   expect(await deliverMessages()).toEqual([
     {
@@ -38,13 +37,13 @@ test.each(['private', 'unsafe'])('emails a moderator about a %s report', async (
 });
 
 test.each(['incorrect', 'inappropriate'])('sends no email about an %s report', async (reason) => {
-  await sendReport({ reason }).expect(201);
+  await reportStand({ reason }).expect(201);
 
   expect(await deliverMessages()).toEqual([]);
 });
 
 test('does not identify the reporter', async () => {
-  await sendReport({ note: 'This is my home. Juniper' });
+  await reportStand({ note: 'This is my home. Juniper' });
 
   const [message] = await deliverMessages();
 
@@ -53,15 +52,15 @@ test('does not identify the reporter', async () => {
 
 test('sends no second email for a replayed report', async () => {
   const id = randomUUID();
-  await sendReport({ id });
-  await sendReport({ id });
+  await reportStand({ id });
+  await reportStand({ id });
 
   expect(await deliverMessages()).toHaveLength(1);
 });
 
 test('skips a suspended moderator', async () => {
   await createTestUser({ role: 'moderator', suspendedAt: new Date() });
-  await sendReport();
+  await reportStand();
 
   expect(await deliverMessages()).toMatchObject([{ to: moderator.email }]);
 });
@@ -69,7 +68,7 @@ test('skips a suspended moderator', async () => {
 test('emails the next moderator when one delivery fails', async () => {
   const otherModerator = await createTestModerator();
   dependencies.mailer.sendMail.mockRejectedValueOnce(new Error('mailbox is full'));
-  await sendReport();
+  await reportStand();
 
   const recipients = (await deliverMessages()).map((message) => message.to);
 
@@ -77,7 +76,7 @@ test('emails the next moderator when one delivery fails', async () => {
 });
 
 test('sends no email about a report that is already decided', async () => {
-  const { body: report } = await sendReport();
+  const { body: report } = await reportStand();
   await requestAs(moderator).post(`/moderation/reports/${report.id}/approve`).expect(204);
 
   expect(await deliverMessages()).toEqual([]);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createOwnedStand, createTestModerator } from '../support/builders';
-import { fetchQueue, getSortedStatuses, REASON, sendDecision } from '../support/moderation';
+import { applyDecision, fetchQueue, REASON, sendDecision } from '../support/moderation';
+import { getSortedStatuses } from '../support/requests';
 import { requestAs, setUpTestServer } from '../support/testServer';
 
 setUpTestServer();
@@ -13,7 +14,7 @@ beforeEach(async () => {
 });
 
 test('refuses a suspended user’s write', async () => {
-  await sendDecision(`users/${owner.id}/suspend`);
+  await applyDecision(`users/${owner.id}/suspend`);
 
   const response = await requestAs(owner).post(`/stands/${stand.id}/confirm`);
 
@@ -21,20 +22,20 @@ test('refuses a suspended user’s write', async () => {
 });
 
 test('lists a suspended user with the reason', async () => {
-  await sendDecision(`users/${owner.id}/suspend`);
+  await applyDecision(`users/${owner.id}/suspend`);
 
   expect(await fetchQueue('suspended')).toMatchObject([{ id: owner.id, suspensionReason: REASON }]);
 });
 
 test('accepts a reinstated user’s write', async () => {
-  await sendDecision(`users/${owner.id}/suspend`);
+  await applyDecision(`users/${owner.id}/suspend`);
 
-  await sendDecision(`users/${owner.id}/reinstate`);
+  await applyDecision(`users/${owner.id}/reinstate`);
 
   await requestAs(owner).post(`/stands/${stand.id}/confirm`).expect(200);
 });
 
-test('gives one of two simultaneous suspensions 409', async () => {
+test('returns 409 for one of two simultaneous suspensions', async () => {
   const responses = await Promise.all([1, 2].map(() => sendDecision(`users/${owner.id}/suspend`)));
 
   expect(getSortedStatuses(responses)).toEqual([204, 409]);

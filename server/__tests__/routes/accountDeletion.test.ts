@@ -9,6 +9,7 @@ import {
   createTestUser,
   insertRow,
 } from '../support/builders';
+import { formatUtcDate } from '../support/dates';
 import {
   dependencies,
   queryRows,
@@ -54,7 +55,7 @@ async function createUserWithData() {
   await createTestReport(stand, user);
   await requestAs(user).post(`/stands/${stand.id}/check-ins`).send({ isOpen: true });
   await requestAs(user)
-    .put(`/plans/${new Date().toISOString().slice(0, 10)}`)
+    .put(`/plans/${formatUtcDate()}`)
     .send({ stops: [{ standId: stand.id, order: 0 }] });
   await requestAsGuest().post('/auth/code').send({ email: user.email });
   return user;
@@ -95,12 +96,17 @@ describe('DELETE /me', () => {
     expect(await findTablesReferringTo(otherUser)).toEqual(PERSONAL_DATA_TABLES);
   });
 
-  test("keeps the user's stands and reports without an author", async () => {
+  test("keeps the user's stands without a submitter", async () => {
     await requestAs(await createUserWithData()).delete('/me');
 
     expect(await queryRows('SELECT status, created_by FROM stands')).toEqual([
       { status: 'approved', created_by: null },
     ]);
+  });
+
+  test("keeps the user's reports without a reporter", async () => {
+    await requestAs(await createUserWithData()).delete('/me');
+
     expect(await queryRows('SELECT status, reporter_id FROM reports')).toEqual([
       { status: 'open', reporter_id: null },
     ]);

@@ -1,4 +1,5 @@
 import { createTestUser } from '../support/builders';
+import { getSortedStatuses } from '../support/requests';
 import {
   dependencies,
   logLines,
@@ -31,7 +32,7 @@ function getWrongCode(code) {
 
 async function sendInParallel(requestCount, sendRequest) {
   const responses = await Promise.all(Array.from({ length: requestCount }, () => sendRequest()));
-  return responses.map((response) => response.status).sort();
+  return getSortedStatuses(responses);
 }
 
 describe('POST /auth/code', () => {
@@ -269,7 +270,7 @@ describe('DELETE /auth/session', () => {
     const user = await createTestUser({ email: EMAIL });
     const { body: otherSession } = await verifyCode(await receiveCode());
 
-    await requestAs(user).delete('/auth/session');
+    await requestAs(user).delete('/auth/session').expect(204);
 
     await requestAs(otherSession).get('/me').expect(200);
   });

@@ -7,6 +7,7 @@ import {
   createTestUser,
   insertRow,
 } from '../support/builders';
+import { fetchStand, getSortedStatuses } from '../support/requests';
 import { queryRows, requestAs, setUpTestServer } from '../support/testServer';
 
 setUpTestServer();
@@ -28,10 +29,6 @@ function postBlock(fields = {}, caller = user) {
     .send({ targetType: 'update', targetId: update.id, ...fields });
 }
 
-async function getStand() {
-  return (await requestAs(user).get(`/stands/${stand.id}`)).body;
-}
-
 describe('POST /blocks', () => {
   test("returns the author's display name and no user id", async () => {
     const id = randomUUID();
@@ -46,7 +43,7 @@ describe('POST /blocks', () => {
 
     await postBlock({ targetType: 'photo', targetId: photo.id });
 
-    expect(await getStand()).toMatchObject({ photos: [], updates: [] });
+    expect(await fetchStand(stand, user)).toMatchObject({ photos: [], updates: [] });
   });
 
   test('returns the existing block when the author is already blocked', async () => {
@@ -65,7 +62,7 @@ describe('POST /blocks', () => {
   test('creates one block from concurrent requests', async () => {
     const responses = await Promise.all([postBlock(), postBlock(), postBlock()]);
 
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 200, 201]);
+    expect(getSortedStatuses(responses)).toEqual([200, 200, 201]);
   });
 
   test("returns 409 for the id of another user's block", async () => {
@@ -114,7 +111,7 @@ describe('DELETE /blocks/:id', () => {
 
     await requestAs(user).delete(`/blocks/${block.id}`).expect(204);
 
-    expect((await getStand()).updates).toMatchObject([{ id: update.id }]);
+    expect((await fetchStand(stand, user)).updates).toMatchObject([{ id: update.id }]);
   });
 
   test('returns 204 for a replay', async () => {

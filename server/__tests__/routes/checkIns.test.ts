@@ -8,11 +8,13 @@ import {
   createTestStand,
   createTestUser,
 } from '../support/builders';
-import { queryRows, requestAs, requestAsGuest, setUpTestServer } from '../support/testServer';
+import { formatUtcDate } from '../support/dates';
+import { fetchStand } from '../support/requests';
+import { queryRows, requestAs, setUpTestServer } from '../support/testServer';
 
 setUpTestServer();
 
-const PAST_DATE = subDays(new Date(), 4).toISOString().slice(0, 10);
+const PAST_DATE = formatUtcDate(-4);
 const OPEN = { isOpen: true, categories: ['eggs'] };
 const CLOSED = { isOpen: false, categories: [] };
 
@@ -36,10 +38,6 @@ function postCheckIn(body, { standId = stand.id, effectiveAt = new Date() } = {}
     .send(body);
 }
 
-async function getStand() {
-  return (await requestAsGuest().get(`/stands/${stand.id}`)).body;
-}
-
 describe('POST /stands/:id/check-ins', () => {
   test('returns the check-in with its id', async () => {
     const id = randomUUID();
@@ -52,7 +50,7 @@ describe('POST /stands/:id/check-ins', () => {
   test('publishes the check-in without its id or author', async () => {
     const { createdAt } = (await postCheckIn(OPEN)).body;
 
-    const { recentCheckIns, latestCheckIn } = await getStand();
+    const { recentCheckIns, latestCheckIn } = await fetchStand(stand);
 
     expect(recentCheckIns).toEqual([{ ...OPEN, createdAt }]);
     expect(latestCheckIn).toEqual({ ...OPEN, createdAt });
@@ -69,7 +67,7 @@ describe('POST /stands/:id/check-ins', () => {
   test('accepts a check-in that waited 15 days without publishing it', async () => {
     await postCheckIn(OPEN, { effectiveAt: subDays(new Date(), 15) }).expect(201);
 
-    expect((await getStand()).recentCheckIns).toEqual([]);
+    expect((await fetchStand(stand)).recentCheckIns).toEqual([]);
   });
 
   test('drops the categories of a closed check-in', async () => {
@@ -79,11 +77,11 @@ describe('POST /stands/:id/check-ins', () => {
   });
 
   test("leaves the stand's freshness unchanged", async () => {
-    const { updatedAt, lastUpdateAt } = await getStand();
+    const { updatedAt, lastUpdateAt } = await fetchStand(stand);
 
     await postCheckIn(OPEN).expect(201);
 
-    expect(await getStand()).toMatchObject({ updatedAt, lastUpdateAt });
+    expect(await fetchStand(stand)).toMatchObject({ updatedAt, lastUpdateAt });
   });
 
   test('returns 200 for the replay of a check-in that has been replaced', async () => {
@@ -96,7 +94,7 @@ describe('POST /stands/:id/check-ins', () => {
   test('adds a check-in at a merged stand to the target stand', async () => {
     await postCheckIn(OPEN, { standId: (await createMergedStand(stand)).id });
 
-    expect((await getStand()).recentCheckIns).toMatchObject([OPEN]);
+    expect((await fetchStand(stand)).recentCheckIns).toMatchObject([OPEN]);
   });
 
   test('returns 404 for a hidden stand', async () => {
@@ -113,28 +111,31 @@ describe('one check-in per user, stand and day', () => {
     await postCheckIn(OPEN, { effectiveAt: getStandTime(8) });
     await postCheckIn(CLOSED, { effectiveAt: getStandTime(21) });
 
-    expect((await getStand()).recentCheckIns).toMatchObject([CLOSED]);
+    expect((await fetchStand(stand)).recentCheckIns).toMatchObject([CLOSED]);
   });
 
   test('keeps the later check-in when the earlier one arrives last', async () => {
     await postCheckIn(CLOSED, { effectiveAt: getStandTime(17) });
     await postCheckIn(OPEN, { effectiveAt: getStandTime(8) }).expect(201);
 
-    expect(await getStand()).toMatchObject({ recentCheckIns: [CLOSED], latestCheckIn: CLOSED });
+    expect(await fetchStand(stand)).toMatchObject({
+      recentCheckIns: [CLOSED],
+      latestCheckIn: CLOSED,
+    });
   });
 
   test('counts an evening and the next morning, which share a UTC date', async () => {
     await postCheckIn(CLOSED, { effectiveAt: getStandTime(21) });
     await postCheckIn(OPEN, { effectiveAt: getStandTime(24 + 7) });
 
-    expect((await getStand()).recentCheckIns).toMatchObject([OPEN, CLOSED]);
+    expect((await fetchStand(stand)).recentCheckIns).toMatchObject([OPEN, CLOSED]);
   });
 
   test('counts each user', async () => {
     await createTestCheckIn(stand, await createTestUser());
     await postCheckIn(OPEN);
 
-    expect((await getStand()).recentCheckIns).toHaveLength(2);
+    expect((await fetchStand(stand)).recentCheckIns).toHaveLength(2);
   });
 
   test('counts one of several concurrent check-ins', async () => {
@@ -142,7 +143,7 @@ describe('one check-in per user, stand and day', () => {
 
     await Promise.all(Array.from({ length: 5 }, () => postCheckIn(OPEN, options).expect(201)));
 
-    expect((await getStand()).recentCheckIns).toHaveLength(1);
+    expect((await fetchStand(stand)).recentCheckIns).toHaveLength(1);
   });
 
   test("counts the later one after a merge moves a duplicate's check-ins", async () => {
@@ -152,6 +153,9 @@ describe('one check-in per user, stand and day', () => {
 
     await queryRows('UPDATE check_ins SET stand_id = $1', [stand.id]);
 
-    expect(await getStand()).toMatchObject({ recentCheckIns: [CLOSED], latestCheckIn: CLOSED });
+    expect(await fetchStand(stand)).toMatchObject({
+      recentCheckIns: [CLOSED],
+      latestCheckIn: CLOSED,
+    });
   });
 });

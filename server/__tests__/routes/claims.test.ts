@@ -7,7 +7,9 @@ import {
   createTestStand,
   createTestUser,
 } from '../support/builders';
-import { fetchStand, readRow, REASON, sendDecision } from '../support/moderation';
+import { applyDecision, REASON, sendDecision } from '../support/moderation';
+import { fetchStand, fetchSubmissions } from '../support/requests';
+import { readRow } from '../support/storedData';
 import { requestAs, setUpTestServer } from '../support/testServer';
 
 setUpTestServer();
@@ -30,10 +32,6 @@ function sendOwnerEdit(user, standId = stand.id) {
   return requestAs(user).patch(`/stands/${standId}`).send({ selfServe: true });
 }
 
-async function fetchSubmissions(user) {
-  return (await requestAs(user).get('/me/submissions')).body.items;
-}
-
 describe('POST /claims', () => {
   test('creates a pending claim', async () => {
     const response = await sendClaim(claimant).expect(201);
@@ -46,7 +44,7 @@ describe('POST /claims', () => {
   });
 
   test('grants no ownership', async () => {
-    await sendClaim(claimant);
+    await sendClaim(claimant).expect(201);
 
     await sendOwnerEdit(claimant).expect(403);
   });
@@ -109,7 +107,7 @@ describe('a decision on a claim', () => {
   test('lets an approved claimant edit the stand', async () => {
     const claim = await createTestClaim(stand, claimant);
 
-    await sendDecision(`claims/${claim.id}/approve`);
+    await applyDecision(`claims/${claim.id}/approve`);
 
     await sendOwnerEdit(claimant).expect(200);
   });
@@ -118,7 +116,7 @@ describe('a decision on a claim', () => {
     const owned = await createOwnedStand();
     const claim = await createTestClaim(owned.stand, claimant);
 
-    await sendDecision(`claims/${claim.id}/approve`);
+    await applyDecision(`claims/${claim.id}/approve`);
 
     await sendOwnerEdit(owned.owner, owned.stand.id).expect(200);
   });
@@ -126,7 +124,7 @@ describe('a decision on a claim', () => {
   test('grants no ownership to a rejected claimant', async () => {
     const claim = await createTestClaim(stand, claimant);
 
-    await sendDecision(`claims/${claim.id}/reject`);
+    await applyDecision(`claims/${claim.id}/reject`);
 
     expect((await fetchStand(stand)).hasOwner).toBe(false);
   });
@@ -134,9 +132,9 @@ describe('a decision on a claim', () => {
   test('shows the reason for a rejection to the claimant', async () => {
     const claim = await createTestClaim(stand, claimant);
 
-    await sendDecision(`claims/${claim.id}/reject`);
+    await applyDecision(`claims/${claim.id}/reject`);
 
-    expect(await fetchSubmissions(claimant)).toMatchObject([
+    expect((await fetchSubmissions(claimant)).items).toMatchObject([
       { status: 'rejected', checkReason: REASON },
     ]);
   });
@@ -145,7 +143,7 @@ describe('a decision on a claim', () => {
     const claim = await createTestClaim(stand, claimant);
     const photo = await createTestPhoto(stand, claimant, { claimId: claim.id });
 
-    await sendDecision(`claims/${claim.id}/${action}`);
+    await applyDecision(`claims/${claim.id}/${action}`);
 
     expect(await readRow('photos', photo.id)).toBeUndefined();
   });
@@ -154,7 +152,7 @@ describe('a decision on a claim', () => {
 describe('POST /moderation/stands/:id/revoke-owner', () => {
   beforeEach(async () => {
     const claim = await createTestClaim(stand, claimant);
-    await sendDecision(`claims/${claim.id}/approve`);
+    await applyDecision(`claims/${claim.id}/approve`);
   });
 
   function sendRevocation() {
@@ -170,7 +168,7 @@ describe('POST /moderation/stands/:id/revoke-owner', () => {
   test('shows the reason to the former owner', async () => {
     await sendRevocation();
 
-    expect(await fetchSubmissions(claimant)).toMatchObject([
+    expect((await fetchSubmissions(claimant)).items).toMatchObject([
       { status: 'rejected', checkReason: REASON },
     ]);
   });

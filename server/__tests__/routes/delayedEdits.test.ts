@@ -1,12 +1,6 @@
-import {
-  createOwnedStand,
-  createTestGoodsItem,
-  createTestUser,
-  insertRow,
-} from '../support/builders';
+import { createFollower, createOwnedStand, createTestGoodsItem } from '../support/builders';
+import { TWO_DAY_DELAY_HEADERS } from '../support/dates';
 import { dependencies, requestAs, runJobs, setUpTestServer } from '../support/testServer';
-
-const TWO_DAY_DELAY = { 'Queue-Delay-Seconds': 2 * 24 * 60 * 60 };
 
 setUpTestServer();
 
@@ -24,7 +18,7 @@ function sendPatch(subpath, body, headers = {}) {
 test('a delayed edit does not override a newer value of its field', async () => {
   await sendPatch('', { accessNote: 'Gate open' });
 
-  const response = await sendPatch('', { accessNote: 'Gate locked' }, TWO_DAY_DELAY);
+  const response = await sendPatch('', { accessNote: 'Gate locked' }, TWO_DAY_DELAY_HEADERS);
 
   expect(response.body.accessNote).toBe('Gate open');
 });
@@ -32,7 +26,7 @@ test('a delayed edit does not override a newer value of its field', async () => 
 test('a delayed edit applies when only another field has a newer value', async () => {
   await sendPatch('', { accessNote: 'Gate open' });
 
-  const response = await sendPatch('', { parkingNote: 'By the barn' }, TWO_DAY_DELAY);
+  const response = await sendPatch('', { parkingNote: 'By the barn' }, TWO_DAY_DELAY_HEADERS);
 
   expect(response.body.parkingNote).toBe('By the barn');
 });
@@ -41,18 +35,21 @@ test('a delayed edit does not override a newer note of a goods item', async () =
   const itemPath = `/goods/${(await createTestGoodsItem(stand)).id}`;
   await sendPatch(itemPath, { inStock: true, note: '$5 a dozen' });
 
-  const response = await sendPatch(itemPath, { inStock: false, note: 'Sold out' }, TWO_DAY_DELAY);
+  const response = await sendPatch(
+    itemPath,
+    { inStock: false, note: 'Sold out' },
+    TWO_DAY_DELAY_HEADERS,
+  );
 
   expect(response.body).toMatchObject({ inStock: true, note: '$5 a dozen' });
 });
 
 test('the notification of a delayed update states its age', async () => {
-  const follower = await createTestUser({ notifyUpdates: true });
-  await insertRow('follows', { standId: stand.id, userId: follower.id });
+  await createFollower(stand);
 
   await requestAs(owner)
     .post(`/stands/${stand.id}/updates`)
-    .set(TWO_DAY_DELAY)
+    .set(TWO_DAY_DELAY_HEADERS)
     .send({ text: 'Sold out' });
   await runJobs();
 

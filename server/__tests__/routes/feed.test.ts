@@ -8,6 +8,7 @@ import {
   createTestUser,
   insertRow,
 } from '../support/builders';
+import { fetchIdsOfAllPages } from '../support/requests';
 import { queryRows, requestAs, setUpTestServer } from '../support/testServer';
 
 setUpTestServer();
@@ -21,19 +22,12 @@ async function followStand(followedStand) {
   return followedStand;
 }
 
-async function getFeed(query = {}) {
+async function fetchFeed(query = {}) {
   return (await requestAs(follower).get('/feed').query(query).expect(200)).body;
 }
 
-async function collectFeedIds(limit) {
-  const ids = [];
-  let cursor;
-  do {
-    const page = await getFeed({ limit, cursor });
-    ids.push(...page.items.map((item) => item.id));
-    cursor = page.nextCursor;
-  } while (cursor);
-  return ids;
+function fetchFeedIds(limit) {
+  return fetchIdsOfAllPages(requestAs(follower), '/feed', { limit });
 }
 
 beforeEach(async () => {
@@ -49,7 +43,7 @@ describe('GET /feed', () => {
       publishedAt: '2026-06-05T12:30:00.250Z',
     });
 
-    expect(await getFeed()).toEqual({
+    expect(await fetchFeed()).toEqual({
       items: [
         {
           id: update.id,
@@ -77,7 +71,7 @@ describe('GET /feed', () => {
       text,
     });
 
-    expect((await getFeed()).items).toMatchObject([{ standName: text, text }]);
+    expect((await fetchFeed()).items).toMatchObject([{ standName: text, text }]);
   });
 
   test('orders a delayed update by its publication time', async () => {
@@ -85,7 +79,7 @@ describe('GET /feed', () => {
     const earlierUpdate = await createTestUpdate(stand, owner, { publishedAt: subMinutes(now, 5) });
     const delayedUpdate = await createTestUpdate(stand, owner, { effectiveAt: subDays(now, 2) });
 
-    expect(await collectFeedIds(10)).toEqual([delayedUpdate.id, earlierUpdate.id]);
+    expect(await fetchFeedIds(10)).toEqual([delayedUpdate.id, earlierUpdate.id]);
   });
 
   test.each([1, 2, 3, 5, 20])(
@@ -105,7 +99,7 @@ describe('GET /feed', () => {
       const rows = await queryRows(
         'SELECT id FROM stand_updates ORDER BY published_at DESC, id DESC',
       );
-      expect(await collectFeedIds(limit)).toEqual(rows.map((row) => row.id));
+      expect(await fetchFeedIds(limit)).toEqual(rows.map((row) => row.id));
     },
   );
 
@@ -113,20 +107,24 @@ describe('GET /feed', () => {
     const update = await createTestUpdate(stand, owner);
     const photo = await createTestPhoto(stand, owner, { updateId: update.id });
 
-    expect((await getFeed()).items).toMatchObject([{ photoId: photo.id, photo: { id: photo.id } }]);
+    expect((await fetchFeed()).items).toMatchObject([
+      { photoId: photo.id, photo: { id: photo.id } },
+    ]);
   });
 
   test('returns the text without its pending photo', async () => {
     const update = await createTestUpdate(stand, owner);
     await createTestPhoto(stand, owner, { updateId: update.id, status: 'pending' });
 
-    expect((await getFeed()).items).toMatchObject([{ id: update.id, photoId: null, photo: null }]);
+    expect((await fetchFeed()).items).toMatchObject([
+      { id: update.id, photoId: null, photo: null },
+    ]);
   });
 
   test.each(['pending', 'rejected'])('omits a published update that is now %s', async (status) => {
     await createTestUpdate(stand, owner, { status, publishedAt: new Date() });
 
-    expect(await getFeed()).toEqual({ items: [], nextCursor: null });
+    expect(await fetchFeed()).toEqual({ items: [], nextCursor: null });
   });
 
   test('omits a stand that only another user follows', async () => {
@@ -134,7 +132,7 @@ describe('GET /feed', () => {
     await insertRow('follows', { userId: owner.id, standId: otherStand.id });
     await createTestUpdate(otherStand, owner);
 
-    expect((await getFeed()).items).toEqual([]);
+    expect((await fetchFeed()).items).toEqual([]);
   });
 
   test('fills the page past many updates of a stand that the user does not follow', async () => {
@@ -143,7 +141,7 @@ describe('GET /feed', () => {
     await Promise.all(Array.from({ length: 30 }, () => createTestUpdate(otherStand, owner)));
     const newUpdate = await createTestUpdate(stand, owner);
 
-    expect((await getFeed()).items).toMatchObject([{ id: newUpdate.id }, { id: oldUpdate.id }]);
+    expect((await fetchFeed()).items).toMatchObject([{ id: newUpdate.id }, { id: oldUpdate.id }]);
   });
 
   test('fills the page past the updates of hidden stands', async () => {
@@ -151,7 +149,7 @@ describe('GET /feed', () => {
     await createTestUpdate(await followStand(await createHiddenStand()), owner);
     await createTestUpdate(await followStand(await createHiddenStand()), owner);
 
-    expect(await getFeed({ limit: 1 })).toMatchObject({
+    expect(await fetchFeed({ limit: 1 })).toMatchObject({
       items: [{ id: update.id }],
       nextCursor: null,
     });
@@ -164,7 +162,7 @@ describe('GET /feed', () => {
     await createTestUpdate(stand, owner);
     await insertRow('blocks', { userId: follower.id, blockedUserId: owner.id });
 
-    expect(await getFeed({ limit: 1 })).toMatchObject({
+    expect(await fetchFeed({ limit: 1 })).toMatchObject({
       items: [{ id: update.id }],
       nextCursor: null,
     });
@@ -174,6 +172,6 @@ describe('GET /feed', () => {
     await createTestUpdate(stand, owner);
     await insertRow('blocks', { userId: (await createTestUser()).id, blockedUserId: owner.id });
 
-    expect((await getFeed()).items).toHaveLength(1);
+    expect((await fetchFeed()).items).toHaveLength(1);
   });
 });

@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_GOODS_ITEMS } from '@wayside/core';
-import { differenceInHours, subDays } from 'date-fns';
+import { MAX_GOODS_ITEMS, QUEUE_DELAY_HEADER } from '@wayside/core';
+import { subDays } from 'date-fns';
 import {
+  addOwner,
   createMergedStand,
   createOwnedStand,
   createTestGoodsItem,
   createTestStand,
   createTestUser,
-  insertRow,
 } from '../support/builders';
-import { fetchStand } from '../support/moderation';
+import { DAY_SECONDS, getAgeHours } from '../support/dates';
+import { fetchStand } from '../support/requests';
 import { requestAs, setUpTestServer } from '../support/testServer';
 
 const SWEET_CORN = { name: 'Sweet corn', category: 'produce' };
-const DAY_SECONDS = 24 * 60 * 60;
 
 setUpTestServer();
 
@@ -31,7 +31,7 @@ beforeEach(async () => {
 });
 
 function requestWithDelay(user, delaySeconds) {
-  return requestAs(user).set('Queue-Delay-Seconds', String(delaySeconds));
+  return requestAs(user).set(QUEUE_DELAY_HEADER, String(delaySeconds));
 }
 
 function sendStockChange(user, inStock, delaySeconds = 0) {
@@ -71,7 +71,7 @@ describe('POST /stands/:id/goods', () => {
   test('dates a delayed item to when the owner added it', async () => {
     const response = await requestWithDelay(owner, DAY_SECONDS).post(goodsPath).send(SWEET_CORN);
 
-    expect(differenceInHours(new Date(), response.body.stockUpdatedAt)).toBe(24);
+    expect(getAgeHours(response.body.stockUpdatedAt)).toBe(24);
   });
 
   test('adds the item to the target of a merged stand', async () => {
@@ -112,7 +112,12 @@ describe('PATCH /stands/:id/goods/:itemId', () => {
     const response = await sendStockChange(owner, false);
 
     expect((await fetchStand(stand)).updatedAt).toBe(response.body.stockUpdatedAt);
-    expect(differenceInHours(new Date(), response.body.stockUpdatedAt)).toBe(0);
+  });
+
+  test('refreshes the stock flag', async () => {
+    const response = await sendStockChange(owner, false);
+
+    expect(getAgeHours(response.body.stockUpdatedAt)).toBe(0);
   });
 
   test('does not refresh the stock flag of a renamed item', async () => {
@@ -162,7 +167,7 @@ describe('a delayed stock change', () => {
   test('carries the time at which the owner made it', async () => {
     const response = await sendStockChange(owner, false, 2 * DAY_SECONDS);
 
-    expect(differenceInHours(new Date(), response.body.stockUpdatedAt)).toBe(48);
+    expect(getAgeHours(response.body.stockUpdatedAt)).toBe(48);
   });
 
   test('applies when latency dates it just before the same owner’s previous change', async () => {
@@ -193,7 +198,7 @@ describe('a delayed stock change', () => {
 
   test('does not override another owner’s change that is seconds newer', async () => {
     const otherOwner = await createTestUser();
-    await insertRow('stand_owners', { standId: stand.id, userId: otherOwner.id });
+    await addOwner(stand, otherOwner);
     await sendStockChange(otherOwner, true);
 
     const response = await sendStockChange(owner, false, 10);

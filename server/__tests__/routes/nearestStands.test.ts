@@ -1,25 +1,12 @@
 import { calculateDistanceMeters } from '@wayside/core';
 import fc from 'fast-check';
 import { encodeCursor } from '../../src/db/pagination';
-import { createHiddenStand, createTestStand, PEACHAM } from '../support/builders';
-import { createTestStands, fetchStandNames, fetchStands } from '../support/standSearch';
+import { createHiddenStand, createTestStand, createTestStands, PEACHAM } from '../support/builders';
+import { fetchIdsOfAllPages } from '../support/requests';
+import { fetchStandNames, fetchStands } from '../support/standSearch';
 import { queryRows, requestAsGuest, setUpTestServer } from '../support/testServer';
 
 setUpTestServer();
-
-async function fetchIdsOfAllPages(query) {
-  const ids = [];
-  let cursor;
-  do {
-    const { body } = await requestAsGuest()
-      .get('/stands')
-      .query({ ...query, cursor })
-      .expect(200);
-    ids.push(...body.items.map((stand) => stand.id));
-    cursor = body.nextCursor;
-  } while (cursor);
-  return ids;
-}
 
 test('returns a page of summaries', async () => {
   const fields = {
@@ -90,7 +77,9 @@ describe('order', () => {
       (a, b) => calculateDistanceMeters(PEACHAM, a) - calculateDistanceMeters(PEACHAM, b),
     );
 
-    expect(await fetchIdsOfAllPages(PEACHAM)).toEqual(stands.map((stand) => stand.id));
+    expect(await fetchIdsOfAllPages(requestAsGuest(), '/stands', PEACHAM)).toEqual(
+      stands.map((stand) => stand.id),
+    );
   });
 });
 
@@ -98,7 +87,10 @@ describe('paging', () => {
   test('returns each of 250 stands at one coordinate exactly once', async () => {
     const stands = await createTestStands(Array(250).fill(PEACHAM));
 
-    const ids = await fetchIdsOfAllPages({ bbox: '-73,44,-72,45', limit: 40 });
+    const ids = await fetchIdsOfAllPages(requestAsGuest(), '/stands', {
+      bbox: '-73,44,-72,45',
+      limit: 40,
+    });
 
     expect(ids).toEqual(stands.map((stand) => stand.id).sort());
   });

@@ -1,21 +1,17 @@
-import { differenceInHours, subDays } from 'date-fns';
+import { subDays } from 'date-fns';
 import {
+  addOwner,
+  createFollower,
   createMergedStand,
   createOwnedStand,
   createTestGoodsItem,
-  createTestUser,
-  insertRow,
 } from '../support/builders';
-import { createOpenReport, readRow, sendDecision } from '../support/moderation';
+import { getAgeHours, TWO_DAY_DELAY_HEADERS } from '../support/dates';
+import { applyDecision, createOpenReport } from '../support/moderation';
+import { readRow } from '../support/storedData';
 import { requestAs, setUpTestServer } from '../support/testServer';
 
-const TWO_DAY_DELAY = { 'Queue-Delay-Seconds': '172800' };
-
 setUpTestServer();
-
-function getAgeHours(timestamp) {
-  return differenceInHours(new Date(), timestamp);
-}
 
 describe('GET /me/stands', () => {
   async function fetchOwnedStands(owner) {
@@ -31,15 +27,14 @@ describe('GET /me/stands', () => {
 
   test('omits a hidden stand', async () => {
     const { stand, owner } = await createOwnedStand();
-    await sendDecision(`stands/${stand.id}/hide`);
+    await applyDecision(`stands/${stand.id}/hide`);
 
     expect(await fetchOwnedStands(owner)).toEqual([]);
   });
 
   test('counts followers', async () => {
     const { stand, owner } = await createOwnedStand();
-    const follower = await createTestUser();
-    await insertRow('follows', { standId: stand.id, userId: follower.id });
+    await createFollower(stand);
 
     expect(await fetchOwnedStands(owner)).toMatchObject([{ followerCount: 1 }]);
   });
@@ -47,7 +42,7 @@ describe('GET /me/stands', () => {
   test('continues from a cursor', async () => {
     const { owner } = await createOwnedStand();
     const { stand: laterStand } = await createOwnedStand();
-    await insertRow('stand_owners', { standId: laterStand.id, userId: owner.id });
+    await addOwner(laterStand, owner);
     const { nextCursor } = (await requestAs(owner).get('/me/stands?limit=1')).body;
 
     const response = await requestAs(owner).get(`/me/stands?limit=1&cursor=${nextCursor}`);
@@ -58,7 +53,7 @@ describe('GET /me/stands', () => {
   test('returns the note of an approved incorrect report without its reporter', async () => {
     const { stand, owner } = await createOwnedStand();
     const report = await createOpenReport(stand, { note: 'Closed on Mondays.' });
-    await sendDecision(`reports/${report.id}/approve`);
+    await applyDecision(`reports/${report.id}/approve`);
 
     const [{ correctionNotes }] = await fetchOwnedStands(owner);
 
@@ -155,7 +150,7 @@ describe('PATCH /stands/:id', () => {
   test('dates a delayed edit to when the owner made it', async () => {
     const updatedAt = subDays(new Date(), 10);
 
-    const response = await patchNewStand({ updatedAt }, { selfServe: true }, TWO_DAY_DELAY);
+    const response = await patchNewStand({ updatedAt }, { selfServe: true }, TWO_DAY_DELAY_HEADERS);
 
     expect(getAgeHours(response.body.updatedAt)).toBe(48);
   });
@@ -163,7 +158,7 @@ describe('PATCH /stands/:id', () => {
   test('does not move updatedAt backwards', async () => {
     const updatedAt = subDays(new Date(), 1);
 
-    const response = await patchNewStand({ updatedAt }, { selfServe: true }, TWO_DAY_DELAY);
+    const response = await patchNewStand({ updatedAt }, { selfServe: true }, TWO_DAY_DELAY_HEADERS);
 
     expect(response.body.updatedAt).toBe(updatedAt.toISOString());
   });
@@ -222,13 +217,13 @@ describe('POST /stands/:id/confirm', () => {
   });
 
   test('dates a delayed confirmation to when the owner made it', async () => {
-    const stand = await confirmStandOfAge(10, TWO_DAY_DELAY);
+    const stand = await confirmStandOfAge(10, TWO_DAY_DELAY_HEADERS);
 
     expect(getAgeHours(stand.goods[0].stockUpdatedAt)).toBe(48);
   });
 
   test('does not move stockUpdatedAt backwards', async () => {
-    const stand = await confirmStandOfAge(0, TWO_DAY_DELAY);
+    const stand = await confirmStandOfAge(0, TWO_DAY_DELAY_HEADERS);
 
     expect(getAgeHours(stand.goods[0].stockUpdatedAt)).toBe(0);
   });

@@ -9,7 +9,8 @@ import {
   createTestUpdate,
   createTestUser,
 } from '../support/builders';
-import { postPhoto } from '../support/submissions';
+import { postPhoto } from '../support/requests';
+import { countRows } from '../support/storedData';
 import {
   dependencies,
   queryRows,
@@ -125,11 +126,11 @@ describe('DELETE /photos/:id', () => {
 
   test('is not undone by a replayed upload', async () => {
     const { body: photo } = await postPhoto(uploader, { standId: stand.id });
-    await requestAs(uploader).delete(`/photos/${photo.id}`);
+    await requestAs(uploader).delete(`/photos/${photo.id}`).expect(204);
 
     await postPhoto(uploader, { id: photo.id, standId: stand.id });
 
-    expect(await queryRows('SELECT FROM photos')).toEqual([]);
+    expect(await countRows('photos')).toBe(0);
   });
 
   test('returns 403 for another user’s photo', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_PHOTO_BYTES } from '@wayside/core';
 import sharp from 'sharp';
 import {
+  consumePhotoQuota,
   createHiddenStand,
   createMergedStand,
   createTestClaim,
@@ -19,7 +20,8 @@ import {
   createWebp,
   readHeicFixture,
 } from '../support/images';
-import { postPhoto, postStand } from '../support/submissions';
+import { getSortedStatuses, postPhoto, postStand } from '../support/requests';
+import { countRows, listMediaKeys } from '../support/storedData';
 import {
   dependencies,
   queryRows,
@@ -42,12 +44,15 @@ function uploadPhoto(fields = {}) {
   return postPhoto(user, { standId: stand.id, ...fields });
 }
 
+/** Uploads `file`, and returns the metadata of the image that the API then serves. */
+async function readServedMetadata(file) {
+  const { body: photo } = await uploadPhoto({ file });
+  const { body: image } = await requestAs(user).get(photo.url);
+  return sharp(image).metadata();
+}
+
 async function countStoredData() {
-  const files = [];
-  for await (const file of dependencies.mediaStorage.listFiles()) {
-    files.push(file);
-  }
-  return { rowCount: (await queryRows('SELECT FROM photos')).length, fileCount: files.length };
+  return { rowCount: await countRows('photos'), fileCount: (await listMediaKeys()).length };
 }
 
 describe('POST /photos', () => {
@@ -78,14 +83,16 @@ describe('POST /photos', () => {
     expect((await uploadPhoto({ file })).status).toBe(201);
   });
 
-  test('serves the image upright and without metadata', async () => {
-    const file = await createJpeg({ width: 800, height: 600, orientation: 6, hasGps: true });
-    const { body: photo } = await uploadPhoto({ file });
+  test('applies the EXIF orientation to the served image', async () => {
+    const file = await createJpeg({ width: 800, height: 600, orientation: 6 });
 
-    const { body: image } = await requestAs(user).get(photo.url);
+    expect(await readServedMetadata(file)).toMatchObject({ width: 600, height: 800 });
+  });
 
-    const { width, height, exif } = await sharp(image).metadata();
-    expect({ width, height, exif }).toEqual({ width: 600, height: 800, exif: undefined });
+  test('serves the image without EXIF metadata', async () => {
+    const file = await createJpeg({ orientation: 6, hasGps: true });
+
+    expect(await readServedMetadata(file)).not.toHaveProperty('exif');
   });
 
   test.each([
@@ -105,7 +112,7 @@ describe('POST /photos', () => {
 
     const responses = await Promise.all([uploadPhoto({ id }), uploadPhoto({ id })]);
 
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 201]);
+    expect(getSortedStatuses(responses)).toEqual([200, 201]);
     expect(await countStoredData()).toEqual({ rowCount: 1, fileCount: 2 });
   });
 
@@ -116,11 +123,7 @@ describe('POST /photos', () => {
   });
 
   test('refuses the 51st photo in a day', async () => {
-    await queryRows(
-      `INSERT INTO creations (resource_type, id, user_id)
-       SELECT 'photo', gen_random_uuid(), $1 FROM generate_series(1, 50)`,
-      [user.id],
-    );
+    await consumePhotoQuota(user, 50);
 
     expect((await uploadPhoto()).body.error.code).toBe('quota_exceeded');
   });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { calculateRouteTotals, MAX_PLAN_STOPS, QUEUE_DELAY_HEADER } from '@wayside/core';
-import { addHours } from 'date-fns';
 import {
   createHiddenStand,
   createMergedStand,
@@ -8,6 +7,7 @@ import {
   createTestUser,
   insertRow,
 } from '../support/builders';
+import { formatUtcDate } from '../support/dates';
 import { requestAs, setUpTestServer } from '../support/testServer';
 
 setUpTestServer();
@@ -24,13 +24,7 @@ beforeEach(async () => {
   north = await createTestStand({ lat: 44.3 });
 });
 
-function formatUtcDate(offsetDays) {
-  return addHours(new Date(), offsetDays * 24)
-    .toISOString()
-    .slice(0, 10);
-}
-
-const TODAY = formatUtcDate(0);
+const TODAY = formatUtcDate();
 
 function buildStops(stands) {
   return stands.map((stand, order) => ({ standId: stand.id, order, visited: false }));
@@ -43,7 +37,7 @@ function putPlan(stops, { date = TODAY, delaySeconds = 0 } = {}) {
     .send({ stops });
 }
 
-async function getPlan(date = TODAY) {
+async function fetchPlan(date = TODAY) {
   return (await requestAs(user).get(`/plans/${date}`).expect(200)).body;
 }
 
@@ -53,7 +47,7 @@ function insertPlan(date) {
 
 describe('GET /plans/:date', () => {
   test('returns an empty plan for a date without one', async () => {
-    expect(await getPlan()).toEqual({
+    expect(await fetchPlan()).toEqual({
       id: `${user.id}:${TODAY}`,
       userId: user.id,
       date: TODAY,
@@ -66,13 +60,16 @@ describe('GET /plans/:date', () => {
   test('returns a past plan', async () => {
     const { date } = await insertPlan(formatUtcDate(-3));
 
-    expect((await getPlan(date)).stops).toMatchObject(buildStops([south]));
+    expect((await fetchPlan(date)).stops).toMatchObject(buildStops([south]));
   });
 
   test("returns each stop's stand with its payment methods", async () => {
     await insertPlan(TODAY);
 
-    expect((await getPlan()).stops[0].stand).toMatchObject({ name: south.name, payment: ['cash'] });
+    expect((await fetchPlan()).stops[0].stand).toMatchObject({
+      name: south.name,
+      payment: ['cash'],
+    });
   });
 
   test("does not return another user's plan", async () => {
@@ -87,7 +84,7 @@ describe('GET /plans/:date', () => {
     await putPlan(buildStops([south, await createHiddenStand({ lat: 40 }), north]));
 
     const { totalMeters, totalSeconds } = calculateRouteTotals([south, north]);
-    expect(await getPlan()).toMatchObject({ totalMeters, totalSeconds });
+    expect(await fetchPlan()).toMatchObject({ totalMeters, totalSeconds });
   });
 
   test.each(['2027-02-30', '0000-01-01', 'today'])('returns 400 for the date %s', async (date) => {
@@ -111,7 +108,7 @@ describe('PUT /plans/:date', () => {
 
     await putPlan(stops);
 
-    expect((await getPlan()).stops).toMatchObject(stops);
+    expect((await fetchPlan()).stops).toMatchObject(stops);
   });
 
   test.each([
@@ -147,7 +144,7 @@ describe('PUT /plans/:date', () => {
 
     await putPlan(buildStops([south]), { delaySeconds: 600 });
 
-    expect((await getPlan()).stops).toEqual([]);
+    expect((await fetchPlan()).stops).toEqual([]);
   });
 
   test('applies an edit that was queued while the previous one was in transit', async () => {
@@ -155,7 +152,7 @@ describe('PUT /plans/:date', () => {
 
     await putPlan(buildStops([north, south]), { delaySeconds: 10 });
 
-    expect((await getPlan()).stops).toMatchObject(buildStops([north, south]));
+    expect((await fetchPlan()).stops).toMatchObject(buildStops([north, south]));
   });
 
   test('keeps a stop at a hidden stand without disclosing the stand', async () => {
@@ -189,7 +186,7 @@ describe('PUT /plans/:date', () => {
 
     await putPlan(buildStops([north, { id: randomUUID() }])).expect(404);
 
-    expect((await getPlan()).stops).toMatchObject(buildStops([south]));
+    expect((await fetchPlan()).stops).toMatchObject(buildStops([south]));
   });
 
   test('serializes concurrent edits', async () => {
@@ -203,7 +200,7 @@ describe('PUT /plans/:date', () => {
     const responses = await Promise.all(edits.map((stops) => putPlan(stops)));
 
     expect(responses.map((response) => response.body.stops)).toMatchObject(edits);
-    expect(responses.map((response) => response.body)).toContainEqual(await getPlan());
+    expect(responses.map((response) => response.body)).toContainEqual(await fetchPlan());
   });
 });
 
@@ -215,7 +212,7 @@ describe('GET /plans', () => {
     const { body: firstPage } = await requestAs(user).get('/plans?limit=1');
     const { body: secondPage } = await requestAs(user).get(`/plans?cursor=${firstPage.nextCursor}`);
 
-    expect(firstPage.items).toEqual([await getPlan()]);
+    expect(firstPage.items).toEqual([await fetchPlan()]);
     expect(secondPage).toMatchObject({ items: [{ date: pastPlan.date }], nextCursor: null });
   });
 
@@ -227,7 +224,7 @@ describe('GET /plans', () => {
 });
 
 describe('POST /plan/route', () => {
-  async function getRoute(stands, options = {}) {
+  async function fetchRoute(stands, options = {}) {
     const body = { standIds: stands.map((stand) => stand.id), ...options };
     return (await requestAs(user).post('/plan/route').send(body).expect(200)).body;
   }
@@ -237,29 +234,29 @@ describe('POST /plan/route', () => {
   }
 
   test('keeps the given order by default', async () => {
-    expect(await getRoute([south, north, middle])).toEqual(buildRoute([south, north, middle]));
+    expect(await fetchRoute([south, north, middle])).toEqual(buildRoute([south, north, middle]));
   });
 
   test('returns the shortest order from the first stop with optimizeOrder', async () => {
-    const route = await getRoute([south, north, middle], { optimizeOrder: true });
+    const route = await fetchRoute([south, north, middle], { optimizeOrder: true });
 
     expect(route).toEqual(buildRoute([south, middle, north]));
   });
 
   test('omits hidden and unknown stands', async () => {
-    const route = await getRoute([south, await createHiddenStand(), { id: randomUUID() }, north]);
+    const route = await fetchRoute([south, await createHiddenStand(), { id: randomUUID() }, north]);
 
     expect(route).toEqual(buildRoute([south, north]));
   });
 
   test('visits the target of a merged stand once', async () => {
-    const route = await getRoute([await createMergedStand(north), south, north]);
+    const route = await fetchRoute([await createMergedStand(north), south, north]);
 
     expect(route).toEqual(buildRoute([north, south]));
   });
 
   test('returns zero totals without stops', async () => {
-    const route = await getRoute([], { optimizeOrder: true });
+    const route = await fetchRoute([], { optimizeOrder: true });
 
     expect(route).toEqual({ standIds: [], totalMeters: 0, totalSeconds: 0, legs: [] });
   });

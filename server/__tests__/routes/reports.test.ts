@@ -8,7 +8,15 @@ import {
   createTestStand,
   createTestUser,
 } from '../support/builders';
-import { createContent, fetchQueue, HELD, sendDecision, sendReport } from '../support/moderation';
+import {
+  applyDecision,
+  createContent,
+  fetchQueue,
+  HELD,
+  postReportAsNewUser,
+  sendDecision,
+} from '../support/moderation';
+import { postReport } from '../support/requests';
 import { requestAs, setUpTestServer } from '../support/testServer';
 
 setUpTestServer();
@@ -21,17 +29,15 @@ beforeEach(async () => {
   reporter = await createTestUser();
 });
 
-function sendOwnReport(fields = {}) {
-  return requestAs(reporter)
-    .post('/reports')
-    .send({ targetType: 'stand', targetId: stand.id, reason: 'incorrect', ...fields });
+function postOwnReport(fields = {}) {
+  return postReport(reporter, { targetId: stand.id, ...fields });
 }
 
 describe('POST /reports', () => {
   test.each(['stand', 'photo', 'update'])('creates an open report on a %s', async (type) => {
     const content = await createContent(type);
 
-    const response = await sendOwnReport({ ...content.target, note: 'Out of date.' }).expect(201);
+    const response = await postOwnReport({ ...content.target, note: 'Out of date.' }).expect(201);
 
     expect(response.body).toMatchObject({
       ...content.target,
@@ -44,11 +50,11 @@ describe('POST /reports', () => {
   test.each(['stand', 'photo', 'update'])('returns 404 for a held %s', async (type) => {
     const content = await createContent(type, HELD);
 
-    await sendOwnReport(content.target).expect(404);
+    await postOwnReport(content.target).expect(404);
   });
 
   test.each(['stand', 'photo', 'update'])('returns 404 for an unknown %s', async (targetType) => {
-    await sendOwnReport({ targetType, targetId: randomUUID() }).expect(404);
+    await postOwnReport({ targetType, targetId: randomUUID() }).expect(404);
   });
 
   test('returns 404 for a proof photo', async () => {
@@ -56,13 +62,13 @@ describe('POST /reports', () => {
     const claim = await createTestClaim(stand, claimant);
     const photo = await createTestPhoto(stand, claimant, { claimId: claim.id });
 
-    await sendOwnReport({ targetType: 'photo', targetId: photo.id }).expect(404);
+    await postOwnReport({ targetType: 'photo', targetId: photo.id }).expect(404);
   });
 
   test('refuses a second open report on the target', async () => {
-    await sendOwnReport();
+    await postOwnReport();
 
-    const response = await sendOwnReport({ reason: 'unsafe' });
+    const response = await postOwnReport({ reason: 'unsafe' });
 
     expect(response.body.error.code).toBe('already_reported');
   });
@@ -70,21 +76,21 @@ describe('POST /reports', () => {
   test('accepts a new report after a dismissal', async () => {
     await createTestReport(stand, reporter, { status: 'dismissed' });
 
-    await sendOwnReport().expect(201);
+    await postOwnReport().expect(201);
   });
 
   test('returns 200 for a replay after the stand was hidden', async () => {
     const id = randomUUID();
-    await sendOwnReport({ id });
-    await sendDecision(`stands/${stand.id}/hide`);
+    await postOwnReport({ id });
+    await applyDecision(`stands/${stand.id}/hide`);
 
-    await sendOwnReport({ id }).expect(200);
+    await postOwnReport({ id }).expect(200);
   });
 
   test('refuses the id of another user’s report', async () => {
-    const { body: otherReport } = await sendReport({ targetId: stand.id });
+    const { body: otherReport } = await postReportAsNewUser({ targetId: stand.id });
 
-    const response = await sendOwnReport({ id: otherReport.id });
+    const response = await postOwnReport({ id: otherReport.id });
 
     expect(response.body.error.code).toBe('id_conflict');
   });
@@ -92,7 +98,7 @@ describe('POST /reports', () => {
   test('reports the target of a merged stand', async () => {
     const mergedStand = await createMergedStand(stand);
 
-    const response = await sendOwnReport({ targetId: mergedStand.id });
+    const response = await postOwnReport({ targetId: mergedStand.id });
 
     expect(response.body).toMatchObject({ targetId: stand.id, standId: stand.id });
   });
@@ -102,27 +108,27 @@ describe('a duplicate report', () => {
   test('stores the other stand', async () => {
     const otherStand = await createTestStand();
 
-    const response = await sendOwnReport({ reason: 'duplicate', duplicateOfId: otherStand.id });
+    const response = await postOwnReport({ reason: 'duplicate', duplicateOfId: otherStand.id });
 
     expect(response.body.duplicateOfId).toBe(otherStand.id);
   });
 
   test('returns 400 without the other stand', async () => {
-    await sendOwnReport({ reason: 'duplicate' }).expect(400);
+    await postOwnReport({ reason: 'duplicate' }).expect(400);
   });
 
   test('returns 400 when the other stand is the target', async () => {
-    await sendOwnReport({ reason: 'duplicate', duplicateOfId: stand.id }).expect(400);
+    await postOwnReport({ reason: 'duplicate', duplicateOfId: stand.id }).expect(400);
   });
 
   test('returns 404 when the other stand is unknown', async () => {
-    await sendOwnReport({ reason: 'duplicate', duplicateOfId: randomUUID() }).expect(404);
+    await postOwnReport({ reason: 'duplicate', duplicateOfId: randomUUID() }).expect(404);
   });
 
   test('is resolved at once when the two stands are already merged', async () => {
     const mergedStand = await createMergedStand(stand);
 
-    const response = await sendOwnReport({ reason: 'duplicate', duplicateOfId: mergedStand.id });
+    const response = await postOwnReport({ reason: 'duplicate', duplicateOfId: mergedStand.id });
 
     expect(response.body.status).toBe('resolved');
   });
@@ -131,7 +137,7 @@ describe('a duplicate report', () => {
 describe('GET /me/reports', () => {
   test('returns only the caller’s reports', async () => {
     const report = await createTestReport(stand, reporter);
-    await sendReport({ targetId: stand.id });
+    await postReportAsNewUser({ targetId: stand.id });
 
     const response = await requestAs(reporter).get('/me/reports');
 
@@ -143,7 +149,7 @@ describe('GET /me/reports', () => {
     ['reject', 'dismissed'],
   ])('shows the outcome of %s as %s', async (action, status) => {
     const report = await createTestReport(stand, reporter);
-    await sendDecision(`reports/${report.id}/${action}`);
+    await applyDecision(`reports/${report.id}/${action}`);
 
     const response = await requestAs(reporter).get('/me/reports');
 
@@ -166,7 +172,7 @@ describe('GET /me/reports', () => {
 describe('deleting reported content', () => {
   test('removes the reports on a photo from the queue', async () => {
     const photo = await createContent('photo');
-    await sendOwnReport(photo.target).expect(201);
+    await postOwnReport(photo.target).expect(201);
 
     await requestAs(photo.author).delete(`/photos/${photo.id}`);
 
@@ -175,16 +181,16 @@ describe('deleting reported content', () => {
 
   test('removes the reports on an update from the queue', async () => {
     const update = await createContent('update');
-    await sendOwnReport(update.target).expect(201);
+    await postOwnReport(update.target).expect(201);
 
     await requestAs(update.author).delete(`/stands/${update.stand.id}/updates/${update.id}`);
 
     expect(await fetchQueue('reports')).toEqual([]);
   });
 
-  test('gives 409 to a later decision on the report', async () => {
+  test('returns 409 for a later decision on the report', async () => {
     const photo = await createContent('photo');
-    const { body: report } = await sendOwnReport(photo.target);
+    const { body: report } = await postOwnReport(photo.target);
     await requestAs(photo.author).delete(`/photos/${photo.id}`);
 
     const response = await sendDecision(`reports/${report.id}/approve`);

@@ -1,7 +1,12 @@
 import { CATEGORIES, createBounds, isInBounds, wrapLongitude } from '@wayside/core';
 import fc from 'fast-check';
-import { createTestGoodsItem, createTestStand, PEACHAM } from '../support/builders';
-import { createTestStands, fetchClusters, fetchClusterTotal } from '../support/standSearch';
+import {
+  createTestGoodsItem,
+  createTestStand,
+  createTestStands,
+  PEACHAM,
+} from '../support/builders';
+import { fetchClusters, fetchClusterTotal } from '../support/standSearch';
 import { dependencies, queryRows, setUpTestServer } from '../support/testServer';
 
 setUpTestServer();

@@ -24,14 +24,14 @@ describe.each(['favorites', 'follows'])('/%s', (listName) => {
     return insertRow(listName, { userId: user.id, standId: listedStand.id, ...fields });
   }
 
-  async function getPage(query = {}) {
+  async function fetchPage(query = {}) {
     return (await requestAs(user).get(`/${listName}`).query(query).expect(200)).body;
   }
 
   test('lists the summary of an added stand', async () => {
     await requestAs(user).put(`/${listName}/${stand.id}`).expect(204);
 
-    expect(await getPage()).toMatchObject({
+    expect(await fetchPage()).toMatchObject({
       items: [{ id: stand.id, name: stand.name }],
       nextCursor: null,
     });
@@ -42,7 +42,7 @@ describe.each(['favorites', 'follows'])('/%s', (listName) => {
 
     await requestAs(user).put(`/${listName}/${stand.id}`).expect(204);
 
-    expect((await getPage()).items).toHaveLength(1);
+    expect((await fetchPage()).items).toHaveLength(1);
   });
 
   test('adds the target of a merged stand', async () => {
@@ -50,7 +50,7 @@ describe.each(['favorites', 'follows'])('/%s', (listName) => {
 
     await requestAs(user).put(`/${listName}/${duplicate.id}`).expect(204);
 
-    expect((await getPage()).items).toMatchObject([{ id: stand.id }]);
+    expect((await fetchPage()).items).toMatchObject([{ id: stand.id }]);
   });
 
   test('returns 404 when a hidden stand is added', async () => {
@@ -75,7 +75,7 @@ describe.each(['favorites', 'follows'])('/%s', (listName) => {
 
     await requestAs(user).delete(`/${listName}/${duplicate.id}`).expect(204);
 
-    expect((await getPage()).items).toEqual([]);
+    expect((await fetchPage()).items).toEqual([]);
   });
 
   test('removes a hidden stand', async () => {
@@ -94,13 +94,13 @@ describe.each(['favorites', 'follows'])('/%s', (listName) => {
   test('omits a hidden stand', async () => {
     await insertEntry(await createHiddenStand());
 
-    expect(await getPage()).toEqual({ items: [], nextCursor: null });
+    expect(await fetchPage()).toEqual({ items: [], nextCursor: null });
   });
 
   test("omits another user's entry", async () => {
     await insertEntry(stand, { userId: (await createTestUser()).id });
 
-    expect((await getPage()).items).toEqual([]);
+    expect((await fetchPage()).items).toEqual([]);
   });
 
   test('pages from the most recently added stand', async () => {
@@ -108,8 +108,8 @@ describe.each(['favorites', 'follows'])('/%s', (listName) => {
     await insertEntry(olderStand, { createdAt: subHours(new Date(), 1) });
     await insertEntry(stand);
 
-    const firstPage = await getPage({ limit: 1 });
-    const secondPage = await getPage({ limit: 1, cursor: firstPage.nextCursor });
+    const firstPage = await fetchPage({ limit: 1 });
+    const secondPage = await fetchPage({ limit: 1, cursor: firstPage.nextCursor });
 
     expect(firstPage.items).toMatchObject([{ id: stand.id }]);
     expect(secondPage).toMatchObject({ items: [{ id: olderStand.id }], nextCursor: null });

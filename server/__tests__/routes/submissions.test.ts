@@ -7,7 +7,8 @@ import {
   createTestUser,
   PEACHAM,
 } from '../support/builders';
-import { postStand } from '../support/submissions';
+import { fetchSubmissions, getSortedStatuses, postStand } from '../support/requests';
+import { countRows } from '../support/storedData';
 import {
   queryRows,
   requestAs,
@@ -23,10 +24,6 @@ let user;
 beforeEach(async () => {
   user = await createTestUser();
 });
-
-async function listSubmissions(query = {}) {
-  return (await requestAs(user).get('/me/submissions').query(query).expect(200)).body;
-}
 
 describe('POST /stands', () => {
   test('returns the pending stand with its fields', async () => {
@@ -72,7 +69,7 @@ describe('POST /stands', () => {
     const response = await postStand(user, { [field]: value }).expect(400);
 
     expect(response.body.error.message).toContain(field);
-    expect(await queryRows('SELECT FROM stands')).toEqual([]);
+    expect(await countRows('stands')).toBe(0);
   });
 
   test('returns 400 for malformed JSON', async () => {
@@ -100,7 +97,7 @@ describe('POST /stands', () => {
 
     const responses = await Promise.all([1, 2, 3].map(() => postStand(user, { id })));
 
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 200, 201]);
+    expect(getSortedStatuses(responses)).toEqual([200, 200, 201]);
   });
 
   test('replays a rejected stand', async () => {
@@ -153,7 +150,7 @@ describe('GET /me/submissions', () => {
     const claim = await createTestClaim(stand, user, { createdAt: '2026-06-02' });
     const standFields = { standId: stand.id, standName: stand.name };
 
-    expect((await listSubmissions()).items).toMatchObject([
+    expect((await fetchSubmissions(user)).items).toMatchObject([
       {
         submissionType: 'photo',
         id: photo.id,
@@ -171,26 +168,26 @@ describe('GET /me/submissions', () => {
     await createTestPhoto(stand, otherUser);
     await createTestClaim(stand, otherUser);
 
-    expect(await listSubmissions()).toEqual({ items: [], nextCursor: null });
+    expect(await fetchSubmissions(user)).toEqual({ items: [], nextCursor: null });
   });
 
   test('includes the summary of a pending stand', async () => {
     await postStand(user);
 
-    expect((await listSubmissions()).items).toMatchObject([{ pendingStand: PEACHAM }]);
+    expect((await fetchSubmissions(user)).items).toMatchObject([{ pendingStand: PEACHAM }]);
   });
 
   test('includes the reason of a rejection', async () => {
     const decision = { status: 'rejected', checkReason: 'This is a supermarket.' };
     await createTestStand({ createdBy: user.id, ...decision });
 
-    expect((await listSubmissions()).items).toMatchObject([decision]);
+    expect((await fetchSubmissions(user)).items).toMatchObject([decision]);
   });
 
   test('lists a hidden stand with only its status', async () => {
     const stand = await createHiddenStand({ createdBy: user.id, checkReason: 'Private home.' });
 
-    expect((await listSubmissions()).items).toEqual([
+    expect((await fetchSubmissions(user)).items).toEqual([
       {
         submissionType: 'stand',
         id: stand.id,
@@ -210,7 +207,7 @@ describe('GET /me/submissions', () => {
     const target = await createTestStand({ name: 'Hilltop Orchard' });
     await createTestStand({ createdBy: user.id, status: 'merged', mergedInto: target.id });
 
-    expect((await listSubmissions()).items).toMatchObject([
+    expect((await fetchSubmissions(user)).items).toMatchObject([
       { status: 'merged', standId: target.id, standName: target.name },
     ]);
   });
@@ -219,8 +216,8 @@ describe('GET /me/submissions', () => {
     const fields = { createdBy: user.id, createdAt: '2026-06-01' };
     const stands = await Promise.all([1, 2, 3].map(() => createTestStand(fields)));
 
-    const firstPage = await listSubmissions({ limit: 2 });
-    const lastPage = await listSubmissions({ limit: 2, cursor: firstPage.nextCursor });
+    const firstPage = await fetchSubmissions(user, { limit: 2 });
+    const lastPage = await fetchSubmissions(user, { limit: 2, cursor: firstPage.nextCursor });
 
     const listedIds = [...firstPage.items, ...lastPage.items].map((item) => item.id);
     expect(listedIds.sort()).toEqual(stands.map((stand) => stand.id).sort());

@@ -26,7 +26,7 @@ beforeEach(async () => {
   linkPath = mailer.sendMail.mock.lastCall[0].unsubscribeUrl.replace(config.publicUrl, '');
 });
 
-async function getNotifyUpdates(account = user) {
+async function fetchNotifyUpdates(account = user) {
   return (await requestAs(account).get('/me')).body.notifyUpdates;
 }
 
@@ -36,7 +36,7 @@ describe('GET /unsubscribe', () => {
       .get(linkPath)
       .expect(200, /<form method="post">/);
 
-    expect(await getNotifyUpdates()).toBe(true);
+    expect(await fetchNotifyUpdates()).toBe(true);
   });
 
   test('explains a truncated link', async () => {
@@ -54,7 +54,7 @@ describe('POST /unsubscribe', () => {
       .send('List-Unsubscribe=One-Click')
       .expect(200, /Emails are off/);
 
-    expect(await getNotifyUpdates()).toBe(false);
+    expect(await fetchNotifyUpdates()).toBe(false);
   });
 
   test('turns notifications off for a suspended user', async () => {
@@ -62,7 +62,7 @@ describe('POST /unsubscribe', () => {
 
     await requestAsGuest().post(linkPath);
 
-    expect(await getNotifyUpdates()).toBe(false);
+    expect(await fetchNotifyUpdates()).toBe(false);
   });
 
   test("leaves another user's notifications on", async () => {
@@ -70,7 +70,7 @@ describe('POST /unsubscribe', () => {
 
     await requestAsGuest().post(linkPath).expect(200);
 
-    expect(await getNotifyUpdates(otherUser)).toBe(true);
+    expect(await fetchNotifyUpdates(otherUser)).toBe(true);
   });
 
   test('succeeds after the account was deleted', async () => {
@@ -94,6 +94,6 @@ describe('POST /unsubscribe', () => {
   ])('refuses a link with %s', async (_, buildPath) => {
     await requestAsGuest().post(buildPath()).expect(400);
 
-    expect(await getNotifyUpdates()).toBe(true);
+    expect(await fetchNotifyUpdates()).toBe(true);
   });
 });

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { differenceInHours } from 'date-fns';
 import {
   createMergedStand,
   createOwnedStand,
@@ -8,7 +7,9 @@ import {
   createTestUpdate,
   createTestUser,
 } from '../support/builders';
-import { fetchStand, readRow } from '../support/moderation';
+import { getAgeHours, TWO_DAY_DELAY_HEADERS } from '../support/dates';
+import { fetchStand } from '../support/requests';
+import { readRow } from '../support/storedData';
 import { requestAs, runJobs, setUpTestServer } from '../support/testServer';
 
 const TEXT = 'Strawberries are in.';
@@ -40,14 +41,11 @@ describe('POST /stands/:id/updates', () => {
   });
 
   test('refreshes the stand only to when a delayed update was written', async () => {
-    await requestAs(owner)
-      .post(updatesPath)
-      .set('Queue-Delay-Seconds', '172800')
-      .send({ text: TEXT });
+    await requestAs(owner).post(updatesPath).set(TWO_DAY_DELAY_HEADERS).send({ text: TEXT });
 
     await runJobs();
 
-    expect(differenceInHours(new Date(), (await fetchStand(stand)).lastUpdateAt)).toBe(48);
+    expect(getAgeHours((await fetchStand(stand)).lastUpdateAt)).toBe(48);
   });
 
   test('returns 200 for a replay', async () => {

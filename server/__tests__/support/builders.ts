@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import ngeohash from 'ngeohash';
+import { insertRow as insertSeedRow } from '../../../dev/seed/insertRow';
 import { createStoragePath, getPhotoKey, PHOTO_VARIANTS } from '../../src/adapters/mediaStorage';
 import { formatOpenMinutes, formatSeasonDays } from '../../src/db/ranges';
 import { createSession } from '../../src/db/sessions';
@@ -7,18 +8,16 @@ import { dependencies, queryRows } from './testServer';
 
 export const PEACHAM = { lat: 44.3287, lng: -72.1687 };
 
+const METERS_PER_LATITUDE_DEGREE = 111_195;
+
 function convertToSnakeCase(name) {
   return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
 /** Inserts `fields`, whose camelCase keys name the columns, and returns them. */
 export async function insertRow(table, fields) {
-  const columns = Object.keys(fields).map(convertToSnakeCase);
-  const placeholders = columns.map((_, index) => `$${index + 1}`);
-  await queryRows(
-    `INSERT INTO ${table} (${columns.join()}) VALUES (${placeholders.join()})`,
-    Object.values(fields),
-  );
+  const entries = Object.entries(fields).map(([key, value]) => [convertToSnakeCase(key), value]);
+  await insertSeedRow(dependencies.database.privileged, table, Object.fromEntries(entries));
   return fields;
 }
 
@@ -69,7 +68,7 @@ export function createMergedStand(targetStand) {
 export async function createOwnedStand(fields = {}) {
   const stand = await createTestStand(fields);
   const owner = await createTestUser({ displayName: 'Hazel' });
-  await insertRow('stand_owners', { standId: stand.id, userId: owner.id });
+  await addOwner(stand, owner);
   return { stand, owner };
 }
 
@@ -146,4 +145,38 @@ export function createTestCheckIn(stand, user, fields = {}) {
     categories: ['eggs'],
     ...fields,
   });
+}
+
+export function offsetNorth({ lat, lng }, meters) {
+  return { lat: lat + meters / METERS_PER_LATITUDE_DEGREE, lng };
+}
+
+/** Inserts approved stands in one statement. Each has `lat`, `lng` and optional `categories`. */
+export function createTestStands(stands) {
+  return queryRows(
+    `INSERT INTO stands (name, lat, lng, geohash, categories, status)
+     SELECT 'Birch Hollow Farm', lat, lng, '', coalesce(categories, '{eggs}'), 'approved'
+     FROM json_to_recordset($1) AS stand(lat float8, lng float8, categories text[])
+     RETURNING id, lat, lng, categories`,
+    [JSON.stringify(stands)],
+  );
+}
+
+export function addOwner(stand, user) {
+  return insertRow('stand_owners', { standId: stand.id, userId: user.id });
+}
+
+/** Creates a user who follows `stand` with notifications on. */
+export async function createFollower(stand) {
+  const user = await createTestUser({ notifyUpdates: true });
+  await insertRow('follows', { userId: user.id, standId: stand.id });
+  return user;
+}
+
+export function consumePhotoQuota(user, photoCount) {
+  return queryRows(
+    `INSERT INTO creations (resource_type, id, user_id)
+     SELECT 'photo', gen_random_uuid(), $1 FROM generate_series(1, $2::int)`,
+    [user.id, photoCount],
+  );
 }

@@ -7,20 +7,11 @@ import {
   createTestUpdate,
   createTestUser,
 } from './builders';
-import { queryRows, requestAs, requestAsGuest } from './testServer';
+import { postReport } from './requests';
+import { requestAs } from './testServer';
 
 export const HELD = { status: 'pending', heldAt: new Date(), checkReason: 'Needs a review.' };
 export const REASON = 'Not a farm stand.';
-
-export async function readRow(table, id) {
-  const [row] = await queryRows(`SELECT * FROM ${table} WHERE id = $1`, [id]);
-  return row;
-}
-
-/** Returns the body of a guest's `GET /stands/:id`. */
-export async function fetchStand(stand) {
-  return (await requestAsGuest().get(`/stands/${stand.id}`)).body;
-}
 
 /** Returns the items of `GET /moderation/<name>`. */
 export async function fetchQueue(name) {
@@ -32,6 +23,11 @@ export async function fetchQueue(name) {
 export async function sendDecision(path, body = { reason: REASON }) {
   const moderator = await createTestModerator();
   return requestAs(moderator).post(`/moderation/${path}`).send(body);
+}
+
+/** Like `sendDecision`, and asserts that the decision is accepted. */
+export async function applyDecision(path, body) {
+  expect((await sendDecision(path, body)).status).toBe(204);
 }
 
 /** Creates a stand, photo or update with `fields`. `target` is its part of a report's body. */
@@ -49,19 +45,17 @@ export async function createContent(type, fields = {}) {
   return { id, table, stand, author: owner, target: { targetType: type, targetId: id } };
 }
 
-/** Sends `POST /reports` as a new user. */
-export async function sendReport(body) {
-  const reporter = await createTestUser();
-  return requestAs(reporter)
-    .post('/reports')
-    .send({ targetType: 'stand', reason: 'incorrect', ...body });
+export async function postReportAsNewUser(body) {
+  return postReport(await createTestUser(), body);
 }
 
 /** Reports `content` once for each of `reasons`, as different users, and returns the reports. */
 export async function reportContent(content, reasons) {
   const reports = [];
   for (const reason of reasons) {
-    reports.push((await sendReport({ ...content.target, reason })).body);
+    const reporter = await createTestUser();
+    const response = await postReport(reporter, { ...content.target, reason }).expect(201);
+    reports.push(response.body);
   }
   return reports;
 }
@@ -69,8 +63,4 @@ export async function reportContent(content, reasons) {
 /** Inserts a new user's open report, without automatic hiding. */
 export async function createOpenReport(stand, fields = {}) {
   return createTestReport(stand, await createTestUser(), fields);
-}
-
-export function getSortedStatuses(responses) {
-  return responses.map((response) => response.status).sort();
 }

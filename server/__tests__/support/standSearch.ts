@@ -1,15 +1,4 @@
-import { queryRows, requestAsGuest } from './testServer';
-
-/** Inserts approved stands in one statement. Each has `lat`, `lng` and optional `categories`. */
-export function createTestStands(stands) {
-  return queryRows(
-    `INSERT INTO stands (name, lat, lng, geohash, categories, status)
-     SELECT 'Birch Hollow Farm', lat, lng, '', coalesce(categories, '{eggs}'), 'approved'
-     FROM json_to_recordset($1) AS stand(lat float8, lng float8, categories text[])
-     RETURNING id, lat, lng, categories`,
-    [JSON.stringify(stands)],
-  );
-}
+import { requestAsGuest } from './testServer';
 
 export async function fetchStands(query = {}) {
   const response = await requestAsGuest().get('/stands').query(query).expect(200);

@@ -117,3 +117,9 @@ export async function runTask(taskName) {
   await queryRows('SELECT graphile_worker.add_job($1)', [taskName]);
   await runJobs();
 }
+
+/** Runs an operator command, and resolves to its output. */
+export async function runCommand(command, args, workingDirectory) {
+  const runOperation = await command.prepareOperation(args, workingDirectory);
+  return runOperation(dependencies.database);
+}

@@ -2,10 +2,10 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { dependencies, queryRows, setUpTestServer } from '../../support/testServer';
+import { waitUntil } from '../../support/waitUntil';
 import { MailServer } from './mailServer';
 import { ServerProcess } from './serverProcess';
 import { TcpProxy } from './tcpProxy';
-import { waitUntil } from './waitUntil';
 
 const TEST_TIMEOUT_MS = 300_000;
 const POSTGRESQL_PORT = 5432;

@@ -1,47 +1,33 @@
-import { once } from 'node:events';
-import { text as readText } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import { startSmtpServer } from '../../support/smtpServer';
 
-/** A real SMTP server on loopback that records the messages it accepts. */
+/** An SMTP server whose deliveries a test can pause. */
 export class MailServer {
   url;
-  #messages = [];
+  #server;
   #pauseResolvers = [];
-  #server = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onMailFrom: (_address, _session, resumeDelivery) => {
-      const resolvePause = this.#pauseResolvers.shift();
-      return resolvePause ? resolvePause(resumeDelivery) : resumeDelivery();
-    },
-    onData: async (stream, { envelope }, acceptMessage) => {
-      const source = await readText(stream);
-      this.#messages.push({ recipient: envelope.rcptTo[0].address, source });
-      acceptMessage();
-    },
-  });
 
   async startServer() {
-    // Emitted when a client resets its connection during a delivery.
-    this.#server.on('error', () => {});
-    await once(this.#server.listen(0, '127.0.0.1'), 'listening');
-    this.url = `smtp://127.0.0.1:${this.#server.server.address().port}`;
+    this.#server = await startSmtpServer({
+      onMailFrom: (_address, _session, resumeDelivery) => {
+        const resolvePause = this.#pauseResolvers.shift();
+        return resolvePause ? resolvePause(resumeDelivery) : resumeDelivery();
+      },
+    });
+    this.url = this.#server.url;
   }
 
   getMessages(email) {
-    return this.#messages
-      .filter(({ recipient }) => recipient === email)
+    return this.#server.messages
+      .filter(({ recipients }) => recipients.includes(email))
       .map(({ source }) => source);
   }
 
-  /** Resolves when the next delivery has started, to the function that lets it continue. */
+  /** Resolves when the next delivery has started, to the function that resumes it. */
   pauseNextDelivery() {
     return new Promise((resolve) => this.#pauseResolvers.push(resolve));
   }
 
   stopServer() {
-    return new Promise((resolve) => this.#server.close(resolve));
+    return this.#server.stopServer();
   }
 }

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import supertest from 'supertest';
-import { waitUntil } from './waitUntil';
+import { waitUntil } from '../../support/waitUntil';
 
 const NODE_COMMAND = [
   process.execPath,

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { Client } from 'pg';
 import { dependencies } from '../../support/testServer';
-import { waitUntil } from './waitUntil';
+import { waitUntil } from '../../support/waitUntil';
 
 const TERMINATION_TIMEOUT_MS = 60_000;
 const BLOCKED_BACKENDS = 'pg_stat_activity WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))';

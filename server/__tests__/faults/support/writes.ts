@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import {
+  createFollower,
   createOwnedStand,
   createTestStand,
   createTestUser,
-  insertRow,
   PEACHAM,
 } from '../../support/builders';
 import { createJpeg } from '../../support/images';
@@ -37,9 +37,7 @@ export async function prepareStandUpdate({ followerCount = 1 } = {}) {
   const { stand, owner } = await createOwnedStand();
   const followerEmails = [];
   while (followerEmails.length < followerCount) {
-    const follower = await createTestUser({ notifyUpdates: true });
-    await insertRow('follows', { userId: follower.id, standId: stand.id });
-    followerEmails.push(follower.email);
+    followerEmails.push((await createFollower(stand)).email);
   }
   const body = { id: randomUUID(), text: 'Sweet corn is in.' };
   return {

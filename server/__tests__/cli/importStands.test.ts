@@ -3,16 +3,15 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { grantModeratorCommand } from '../../src/cli/grantModerator';
 import { importStandFile, importStandsCommand } from '../../src/cli/importStands';
 import { parseStandFile } from '../../src/cli/standFile/rows';
-import { createHiddenStand, createTestStand, createTestUser, PEACHAM } from '../support/builders';
-import { moveNorth } from '../support/submissions';
+import { createHiddenStand, createTestStand, offsetNorth, PEACHAM } from '../support/builders';
+import { countRows } from '../support/storedData';
 import {
   dependencies,
   queryRows,
-  requestAs,
   requestAsGuest,
+  runCommand,
   setUpTestServer,
 } from '../support/testServer';
 
@@ -28,11 +27,6 @@ beforeAll(async () => {
 });
 
 afterAll(() => rm(workingDirectory, { recursive: true }));
-
-async function runCommand(command, args) {
-  const runOperation = await command.prepareOperation(args, workingDirectory);
-  return runOperation(dependencies.database);
-}
 
 function buildRow({
   name = 'Birch Hollow Farm',
@@ -53,7 +47,7 @@ function writeStandFile(rows) {
 
 async function runImportCommand(rows, extraArgs = []) {
   await writeStandFile(rows);
-  return runCommand(importStandsCommand, [...IMPORT_ARGS, ...extraArgs]);
+  return runCommand(importStandsCommand, [...IMPORT_ARGS, ...extraArgs], workingDirectory);
 }
 
 // Faster than runImportCommand, which loads the gazetteer and the land polygons again.
@@ -62,18 +56,14 @@ function importRows(rows) {
   return importStandFile(dependencies, parseStandFile(buildCsv(rows)), options);
 }
 
-async function countStands() {
-  return (await queryRows('SELECT FROM stands')).length;
-}
-
-async function getImportedStand() {
+async function fetchImportedStand() {
   const [{ id }] = await queryRows('SELECT id FROM stands');
   return (await requestAsGuest().get(`/stands/${id}`).expect(200)).body;
 }
 
 function buildDistantRows(rowCount) {
   return Array.from({ length: rowCount }, (_, index) =>
-    buildRow(moveNorth({ lat: 38, lng: -101.5 }, 60 * index)),
+    buildRow(offsetNorth({ lat: 38, lng: -101.5 }, 60 * index)),
   );
 }
 
@@ -84,7 +74,7 @@ describe('import-stands', () => {
       ['--attribution', 'County list'],
     );
 
-    expect(await getImportedStand()).toMatchObject({
+    expect(await fetchImportedStand()).toMatchObject({
       name: 'Birch Hollow Farm',
       ...PEACHAM,
       address: 'Near Peacham, VT',
@@ -99,7 +89,7 @@ describe('import-stands', () => {
     async (timeZone) => {
       await runImportCommand([buildRow()]);
 
-      const { updatedAt } = await getImportedStand();
+      const { updatedAt } = await fetchImportedStand();
 
       expect(new Date(updatedAt).toLocaleDateString('en-US', { timeZone })).toBe('9/16/2020');
     },
@@ -108,7 +98,7 @@ describe('import-stands', () => {
   test('reports each skipped row in line order, then the totals', async () => {
     const report = await importRows([
       buildRow(),
-      buildRow({ name: 'BIRCH HOLLOW', ...moveNorth(PEACHAM, 45) }),
+      buildRow({ name: 'BIRCH HOLLOW', ...offsetNorth(PEACHAM, 45) }),
       buildRow({ lat: 0, lng: 0 }),
       buildRow({ name: 'Fuck off' }),
       buildRow({ goods: '' }),
@@ -134,7 +124,7 @@ describe('import-stands', () => {
   test('imports different names at one position', async () => {
     await importRows([buildRow(), buildRow({ name: 'Yoder’s Farm' })]);
 
-    expect(await countStands()).toBe(2);
+    expect(await countRows('stands')).toBe(2);
   });
 
   test('skips a row near a stand hidden as private', async () => {
@@ -157,13 +147,13 @@ describe('import-stands', () => {
 
       await importRows([buildRow()]);
 
-      expect(await countStands()).toBe(1);
+      expect(await countRows('stands')).toBe(1);
     },
   );
 
   test('does not add again a stand that was merged into a distant one', async () => {
     await importRows([buildRow()]);
-    const target = await createTestStand({ name: 'Hilltop Orchard', ...moveNorth(PEACHAM, 900) });
+    const target = await createTestStand({ name: 'Hilltop Orchard', ...offsetNorth(PEACHAM, 900) });
     await queryRows(`UPDATE stands SET status = 'merged', merged_into = $1 WHERE id <> $1`, [
       target.id,
     ]);
@@ -176,7 +166,7 @@ describe('import-stands', () => {
 
     await Promise.all([importRows(rows), importRows(rows)]);
 
-    expect(await countStands()).toBe(1001);
+    expect(await countRows('stands')).toBe(1001);
   });
 
   test('writes nothing when a later batch fails', async () => {
@@ -187,14 +177,14 @@ describe('import-stands', () => {
     const result = importRows([...buildDistantRows(1000), buildRow({ name: 'Failing Row' })]);
 
     await expect(result).rejects.toThrow('failing_insert');
-    expect(await countStands()).toBe(0);
+    expect(await countRows('stands')).toBe(0);
   });
 
   test('reports the totals but writes nothing with --dry-run', async () => {
     const report = await runImportCommand([buildRow(), buildRow()], ['--dry-run']);
 
     expect(report).toContain('1 imported, 0 held for a moderator, 1 skipped');
-    expect(await countStands()).toBe(0);
+    expect(await countRows('stands')).toBe(0);
   });
 
   test.each([
@@ -206,23 +196,9 @@ describe('import-stands', () => {
     ['--updated-at 2020-09-16', '<file.csv>'],
     ['missing.csv --updated-at 2020-09-16', 'missing.csv'],
   ])('refuses the arguments %j', async (args, expectedMessage) => {
-    await expect(runCommand(importStandsCommand, args.split(' '))).rejects.toThrow(expectedMessage);
-  });
-});
-
-describe('grant-moderator', () => {
-  test('gives the role to a signed-in user, whatever the case of the email', async () => {
-    const user = await createTestUser();
-
-    await runCommand(grantModeratorCommand, [user.email.toUpperCase()]);
-
-    expect((await requestAs(user).get('/me')).body.role).toBe('moderator');
-  });
-
-  test('refuses an email that has no account', async () => {
-    await expect(runCommand(grantModeratorCommand, ['nobody@wayside.test'])).rejects.toThrow(
-      'no user has the email nobody@wayside.test',
-    );
+    await expect(
+      runCommand(importStandsCommand, args.split(' '), workingDirectory),
+    ).rejects.toThrow(expectedMessage);
   });
 });
 
