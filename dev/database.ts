@@ -9,7 +9,7 @@ function getServerUrl(): string {
   return parseDatabaseUrl({ DATABASE_URL: process.env.DATABASE_URL || defaultUrl });
 }
 
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   const url = new URL(getServerUrl());
   url.pathname = `/${databaseName}`;
   return url.href;

@@ -38,7 +38,6 @@ const BUNDLED_PACKAGES = [
   'zustand',
   'zustand/middleware',
   'zustand/react/shallow',
-  'zustand/shallow',
   'zustand/vanilla',
 ];
 

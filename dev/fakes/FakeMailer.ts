@@ -12,7 +12,7 @@ export interface SignInCode {
 
 /** Records each message and passes its text to `print`, instead of sending it. */
 export class FakeMailer implements Mailer {
-  readonly messages: (MailMessage & { sentAt: number })[] = [];
+  private readonly messages: (MailMessage & { sentAt: number })[] = [];
 
   constructor(private readonly print?: (text: string) => void) {}
 

@@ -2,13 +2,11 @@ import type { PushPayload, PushService } from '../../server/src/adapters/pushSer
 
 /** Records each message and passes its text to `print`, instead of sending it. */
 export class FakePushService implements PushService {
-  readonly tokens: string[] = [];
   readonly messages: { userId: string; payload: PushPayload }[] = [];
 
   constructor(private readonly print?: (text: string) => void) {}
 
-  register(token: string): Promise<void> {
-    this.tokens.push(token);
+  register(): Promise<void> {
     return Promise.resolve();
   }
 

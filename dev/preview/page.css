@@ -118,9 +118,3 @@ dialog {
     color: light-dark(#dc143c, #f0627e);
   }
 }
-
-/* A phone draws no focus ring around a text input. */
-#root input,
-#root textarea {
-  outline: none;
-}

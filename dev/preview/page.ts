@@ -6,6 +6,7 @@ if (window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH) {
   const frame = document.createElement('iframe');
   frame.className = 'phone-frame';
   frame.title = 'Wayside';
+  // A browser does not load an iframe whose URL equals its parent's.
   frame.src = '/?framed';
   document.getElementById('root')?.append(frame);
 } else {

@@ -1,11 +1,7 @@
+import type { SignInCode } from '../fakes/FakeMailer';
+
 const POLL_INTERVAL_MS = 1000;
 const DISPLAY_DURATION_MS = 60_000;
-
-interface SignInCode {
-  email: string;
-  code: string;
-  sentAt: number;
-}
 
 async function fetchRecentCode(): Promise<SignInCode | null> {
   const response = await fetch('/latest-sign-in-code');

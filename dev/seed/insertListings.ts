@@ -14,7 +14,7 @@ const DAYS_BETWEEN_UPDATES = 4;
 // One age in each season.
 const PHOTO_AGES_DAYS = [0, 91, 182, 273];
 
-/** An inserted stand. `index` is its position in `STANDS`, from which its content is varied. */
+/** An inserted stand. Its `index` in `STANDS` selects its generated content. */
 interface Listing extends SeedStand {
   id: string;
   index: number;

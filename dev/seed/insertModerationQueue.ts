@@ -32,7 +32,8 @@ async function insertHeldStand({ db, userIds }: SeedContext): Promise<void> {
     lng: -72.1893,
     categories: ['honey'],
     status: 'pending',
-    checkReason: 'A stand with a similar name is already listed nearby.',
+    checkReason:
+      'This may be a duplicate of a stand nearby, so a moderator needs to check it first.',
     duplicateOfId: await findStandId(db, 'Thistledown Apiary'),
     createdBy: userIds.visitor,
     heldAt: submittedAt,
@@ -66,7 +67,7 @@ async function insertHeldUpdate({ db }: SeedContext): Promise<void> {
     [
       await findStandId(db, "Hattie's Hens"),
       'That bastard of a fox came back, so eggs will be short this week.',
-      'A moderator needs to look at the wording.',
+      'A moderator needs to check the wording first.',
       getPastDate({ hours: 3 }),
     ],
   );

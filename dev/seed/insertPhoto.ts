@@ -18,7 +18,7 @@ function getSeasonName(date: Date): SeasonName {
 
 /** Stores an illustration in the season of `row.created_at`. The photo is approved by default. */
 export async function insertPhoto(
-  { db, mediaStorage }: SeedContext,
+  { db, mediaStorage }: Pick<SeedContext, 'db' | 'mediaStorage'>,
   illustration: Omit<Illustration, 'season'>,
   row: Record<string, unknown> & { created_at: Date },
 ): Promise<void> {

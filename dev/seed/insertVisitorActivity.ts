@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { formatLocalDate } from '@wayside/core';
 import { findStandId, getPastDate, type SeedContext } from './context';
 import { insertRow } from './insertRow';
 
@@ -25,7 +25,7 @@ export async function insertVisitorActivity({ db, userIds }: SeedContext): Promi
   for (const name of FOLLOWED_STAND_NAMES) {
     await insertRelation('follows', name, { created_at: getPastDate({ days: 30 }) });
   }
-  const today = format(new Date(), 'yyyy-MM-dd');
+  const today = formatLocalDate(new Date());
   for (const [index, name] of PLANNED_STAND_NAMES.entries()) {
     await insertRelation('plan_stops', name, { date: today, stop_order: index });
   }
