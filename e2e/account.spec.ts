@@ -1,6 +1,8 @@
 import { openAddStand } from './support/addStand';
 import { expect, test } from './support/fixtures';
-import { signInThroughScreens } from './support/signIn';
+import { confirmDialog, openFromProfile } from './support/navigation';
+import { readStoredText } from './support/offline';
+import { signInAsNewUser } from './support/signIn';
 
 test('a guest who taps Add stand signs in and continues to the form', async ({
   openApp,
@@ -9,7 +11,7 @@ test('a guest who taps Add stand signs in and continues to the form', async ({
   const page = await openApp();
 
   await openAddStand(page);
-  await signInThroughScreens(page, stack, 'continued-action@wayside.test');
+  await signInAsNewUser(page, stack, 'continued-action@wayside.test');
 
   await expect(page.getByRole('heading', { name: 'Add a stand' })).toBeVisible();
 });
@@ -18,7 +20,7 @@ test('a new user keeps their session and name after a restart', async ({ openApp
   const page = await openApp();
   await page.getByTestId('profile-tab').tap();
   await page.getByTestId('sign-in-button').tap();
-  await signInThroughScreens(page, stack, 'new-user@wayside.test', 'Juniper');
+  await signInAsNewUser(page, stack, 'new-user@wayside.test', 'Juniper');
 
   await page.reload();
   await page.getByTestId('profile-tab').tap();
@@ -46,7 +48,7 @@ test('signing out revokes the session', async ({ api, openApp }) => {
 
   await page.getByTestId('profile-tab').tap();
   await page.getByTestId('sign-out-button').tap();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
+  await confirmDialog(page, 'Sign out');
 
   await expect(page.getByTestId('sign-in-button')).toBeVisible();
   await expect.poll(async () => (await api.sendRequest('GET', '/me', { user })).status).toBe(401);
@@ -60,14 +62,13 @@ test('deleting the account removes it from the server and the device', async ({
   const user = await api.createUser();
   const page = await openApp({ user });
 
-  await page.getByTestId('profile-tab').tap();
-  await page.getByRole('button', { name: 'Delete account' }).tap();
+  await openFromProfile(page, 'Delete account');
   await page.getByTestId('delete-account-button').tap();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete', exact: true }).tap();
+  await confirmDialog(page, 'Delete');
 
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
   expect(
     await stack.database.privileged.queryRows('SELECT id FROM users WHERE id = $1', [user.id]),
   ).toEqual([]);
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.id);
+  await expect.poll(() => readStoredText(page)).not.toContain(user.id);
 });

@@ -2,16 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { type Bounds, isInBounds } from '@wayside/core';
 import { expect, test } from './support/fixtures';
-import { signInThroughScreens } from './support/signIn';
+import { openFromProfile } from './support/navigation';
+import { signInAsNewUser } from './support/signIn';
+import { showStandList } from './support/standDetail';
 import { dragByTouch } from './support/touch';
 
 const EMPTY_AREA_TEXT = 'No stands here yet — add one.';
 const SEATTLE = { lat: 47.6, lng: -122.3 };
 const MIAMI = { lat: 25.8, lng: -80.2 };
-
-async function showList(page: Page) {
-  await page.getByRole('button', { name: 'Show list' }).tap();
-}
 
 async function submitSearch(page: Page, text: string) {
   await page.getByRole('searchbox').fill(text);
@@ -30,7 +28,7 @@ async function readVisibleBounds(page: Page) {
 test('a guest with no stands nearby is invited to add one', async ({ openApp, emptyPosition }) => {
   const page = await openApp({ position: emptyPosition });
 
-  await showList(page);
+  await showStandList(page);
 
   await expect(page.getByTestId('stand-list')).toContainText(EMPTY_AREA_TEXT);
 });
@@ -41,12 +39,11 @@ test('a new user with no stands nearby is invited to add one', async ({
   stack,
 }) => {
   const page = await openApp({ position: emptyPosition });
-  await page.getByTestId('profile-tab').tap();
-  await page.getByRole('button', { name: 'Sign in' }).tap();
-  await signInThroughScreens(page, stack, `new-${randomUUID()}@wayside.test`);
+  await openFromProfile(page, 'Sign in');
+  await signInAsNewUser(page, stack, `new-${randomUUID()}@wayside.test`);
 
   await page.getByTestId('explore-tab').tap();
-  await showList(page);
+  await showStandList(page);
 
   await expect(page.getByTestId('stand-list')).toContainText(EMPTY_AREA_TEXT);
 });
@@ -64,7 +61,7 @@ test.describe('with location denied', () => {
   test('the list shows no distances', async ({ openApp }) => {
     const page = await openApp({ position: 'denied' });
 
-    await showList(page);
+    await showStandList(page);
 
     await expect(page.getByTestId('stand-card').first()).toBeVisible();
     await expect(page.getByTestId('stand-distance')).toHaveCount(0);
@@ -93,7 +90,7 @@ test('a search shows that an item has sold out', async ({
   const stand = await builders.createStand({ owner, categories: ['produce'] });
   const item = await builders.createGoodsItem(stand, { name: 'Sweet corn', category: 'produce' });
   const page = await openApp({ position: emptyPosition });
-  await showList(page);
+  await showStandList(page);
   await expect(page.getByTestId('stand-card')).toHaveCount(1);
   await submitSearch(page, 'sweet corn');
   await expect(page.getByTestId('stand-card')).toContainText('Sweet corn · in stock');
@@ -108,7 +105,7 @@ test('a search shows that an item has sold out', async ({
   await expect(page.getByTestId('stand-card')).toContainText('Sweet corn · out of stock');
 });
 
-test('a pin leads through its summary to Stand Detail', async ({ openApp }) => {
+test('the summary of a pin opens Stand Detail', async ({ openApp }) => {
   const page = await openApp();
 
   await page.getByRole('button', { name: 'Birch Hollow Farm' }).tap();

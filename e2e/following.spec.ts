@@ -1,4 +1,6 @@
 import { expect, test } from './support/fixtures';
+import { goBack, openFromProfile } from './support/navigation';
+import { waitForStoredText } from './support/offline';
 import { closeStand, openStand } from './support/standDetail';
 
 test('a saved and followed stand is in Favorites, and its update reaches the feed and a push', async ({
@@ -26,10 +28,9 @@ test('a saved and followed stand is in Favorites, and its update reaches the fee
   });
 
   await test.step('the stand is in Favorites', async () => {
-    await page.getByTestId('profile-tab').tap();
-    await page.getByRole('button', { name: 'Favorites' }).tap();
+    await openFromProfile(page, 'Favorites');
     await expect(page.getByTestId('favorites-list')).toContainText(stand.name);
-    await page.getByRole('button', { name: 'Back', exact: true }).tap();
+    await goBack(page);
   });
 
   await test.step('the update is in Following and is pushed', async () => {
@@ -52,13 +53,10 @@ test('a favorite that was never opened shows its goods offline', async ({
   const item = await builders.createGoodsItem(stand);
   await api.fetchJson('PUT', `/favorites/${stand.id}`, { user });
   const page = await openApp({ user });
-  await expect
-    .poll(async () => JSON.stringify(await page.context().storageState()))
-    .toContain(item.id);
+  await waitForStoredText(page, item.id);
 
   await page.context().setOffline(true);
-  await page.getByTestId('profile-tab').tap();
-  await page.getByRole('button', { name: 'Favorites' }).tap();
+  await openFromProfile(page, 'Favorites');
   await page.getByTestId('favorites-list').getByText(stand.name).tap();
 
   await expect(page.getByTestId('goods-item')).toContainText(item.name);

@@ -1,6 +1,7 @@
 import { submitStand } from './support/addStand';
 import { expect, test } from './support/fixtures';
 import { confirmDecision, openQueueCard } from './support/moderatorQueue';
+import { confirmDialog, goBack } from './support/navigation';
 import { offsetPosition } from './support/positions';
 import { closeStand, openStand } from './support/standDetail';
 
@@ -17,8 +18,8 @@ test('a stand 20 m from an approved one of the same name is held in the queue', 
   await submitStand(await openApp({ user, position }), { name });
 
   await expect
-    .poll(() => api.fetchJson('GET', '/me/submissions', { user }))
-    .toMatchObject({ items: [{ status: 'pending', heldAt: expect.any(String) }] });
+    .poll(() => api.fetchSubmissions(user))
+    .toMatchObject([{ status: 'pending', heldAt: expect.any(String) }]);
   const moderatorPage = await openApp({ user: await api.createUser({ role: 'moderator' }) });
   await expect(await openQueueCard(moderatorPage, 'held', name)).toContainText('66 ft apart');
 });
@@ -66,10 +67,10 @@ test('a stand merged from its own page leaves Explore', async ({
   await page.getByRole('button', { name: 'Merge' }).tap();
   await page.getByRole('radio', { name: target.name }).tap();
   await page.getByTestId('submit-decision-button').tap();
-  await page.getByRole('dialog').getByRole('button', { name: 'Merge' }).tap();
+  await confirmDialog(page, 'Merge');
 
   await expect(page.getByTestId('stand-tools')).toContainText(target.name);
-  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await goBack(page);
   await closeStand(page);
   await expect(page.getByTestId('stand-card')).toHaveText([new RegExp(target.name)]);
 });

@@ -1,12 +1,7 @@
-import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { confirmDecision, openQueueCard } from './support/moderatorQueue';
+import { openFromProfile } from './support/navigation';
 import { closeStand, openStand } from './support/standDetail';
-
-async function openDashboard(page: Page) {
-  await page.getByTestId('profile-tab').tap();
-  await page.getByRole('button', { name: 'Owner dashboard' }).tap();
-}
 
 test.describe('a visitor who does not own a stand', () => {
   test('is not offered Edit stand', async ({ api, builders, emptyPosition, openApp }) => {
@@ -77,14 +72,14 @@ test('an approved claimant marks an item out of stock, which refreshes the stand
     await page.getByTestId('submit-claim-button').tap();
     await closeStand(page);
     await expect
-      .poll(() => api.fetchJson('GET', '/me/submissions', { user }))
-      .toMatchObject({ items: [{ submissionType: 'claim' }] });
+      .poll(() => api.fetchSubmissions(user))
+      .toMatchObject([{ submissionType: 'claim' }]);
   });
   await test.step('approve the claim', async () => {
     const moderatorPage = await openApp({ user: await api.createUser({ role: 'moderator' }) });
     await confirmDecision(await openQueueCard(moderatorPage, 'claims', stand.name), 'Approve');
   });
-  await openDashboard(page);
+  await openFromProfile(page, 'Owner dashboard');
   await page.getByRole('switch', { name: 'Brown eggs' }).tap();
 
   await expect
@@ -104,7 +99,7 @@ test('a stock change made offline is sent after reconnecting', async ({
   const stand = await builders.createStand({ owner });
   await builders.createGoodsItem(stand, { name: 'Brown eggs' });
   const page = await openApp({ user: owner });
-  await openDashboard(page);
+  await openFromProfile(page, 'Owner dashboard');
   const stockSwitch = page.getByRole('switch', { name: 'Brown eggs' });
   await expect(stockSwitch).toBeChecked();
   await page.context().setOffline(true);

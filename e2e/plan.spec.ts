@@ -12,10 +12,10 @@ const DETOUR_STOPS = [
 
 const test = baseTest.extend({
   /** Opens the Plan tab of a new user whose plan has `stops`. */
-  openPlan: ({ api, builders, emptyPosition, openApp }, provide) =>
+  openPlan: ({ api, builders, deviceZone, emptyPosition, openApp }, provide) =>
     provide(async (stops) => {
       const user = await api.createUser();
-      const { timezoneId, date } = getMiddayZone();
+      const { date } = deviceZone;
       const stands = await Promise.all(
         stops.map(({ name, eastMeters }) =>
           builders.createStand({ name, ...offsetPosition(emptyPosition, { eastMeters }) }),
@@ -29,21 +29,12 @@ const test = baseTest.extend({
         return plan.stops.map((stop) => stop.stand.name);
       }
 
-      const page = await openApp({ user, timezoneId, position: emptyPosition });
+      const page = await openApp({ user, position: emptyPosition });
       await page.getByTestId('plan-tab').tap();
       await expect(page.getByTestId('plan-totals')).toContainText('mi');
       return { page, fetchStoredNames };
     }),
 });
-
-/** Returns a time zone in which it is midday, so that the plan cannot roll over during a test. */
-function getMiddayZone() {
-  const now = new Date();
-  // Etc/GMT zones have a positive sign west of Greenwich.
-  const hoursBehindUtc = now.getUTCHours() - 12;
-  const sign = hoursBehindUtc < 0 ? '' : '+';
-  return { timezoneId: `Etc/GMT${sign}${hoursBehindUtc}`, date: now.toISOString().slice(0, 10) };
-}
 
 test('Optimise order reorders the stops after the first and updates the totals', async ({
   openPlan,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { ReportReason } from '@wayside/core';
 import { expect, test } from './support/fixtures';
-import { restartOffline, waitForStoredText } from './support/offline';
+import { readStoredText, restartOffline, waitForStoredText } from './support/offline';
 import { closeStand, openStand, showStandList } from './support/standDetail';
 
 async function submitReport(page: Page, reason: ReportReason) {
@@ -70,12 +70,13 @@ test('a hidden stand leaves the phone’s cache at the next sync', async ({
     user: await api.createUser({ role: 'moderator' }),
     body: { reason: 'This is a private home.' },
   });
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(readStorage).toContain(stand.address);
+  await waitForStoredText(page, stand.address);
 
   await page.context().setOffline(false);
 
-  await expect.poll(readStorage).not.toMatch(new RegExp(`${stand.name}|${stand.address}`));
+  await expect
+    .poll(() => readStoredText(page))
+    .not.toMatch(new RegExp(`${stand.name}|${stand.address}`));
   await page.context().setOffline(true);
   await expect(page.getByTestId('stand-card')).toHaveText([/Prairie Honey/]);
 });

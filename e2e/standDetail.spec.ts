@@ -1,7 +1,8 @@
 import type { Locator } from '@playwright/test';
 import { ILLUSTRATION_SIZE } from '../dev/seed/illustrations';
 import { expect, test } from './support/fixtures';
-import { closeStand, createPhoto, openStand } from './support/standDetail';
+import { goBack, openFromProfile } from './support/navigation';
+import { closeStand, openStand } from './support/standDetail';
 import { dragByTouch, getCenter, pinchByTouch } from './support/touch';
 
 const VIEWPORT_WIDTH = 390;
@@ -31,11 +32,11 @@ test('a guest opens a stand and sees its goods and updates', async ({
 
 test.describe('photo viewer', () => {
   const photoTest = test.extend<{ viewer: Locator }>({
-    async viewer({ api, builders, emptyPosition, openApp, stack }, provide) {
+    async viewer({ api, builders, emptyPosition, openApp }, provide) {
       const stand = await builders.createStand();
       const uploader = await api.createUser({ displayName: 'Hazel' });
-      await createPhoto(stack, stand, uploader, 'The honor box');
-      await createPhoto(stack, stand, uploader, 'First tomatoes');
+      await builders.createPhoto(stand, uploader, 'The honor box');
+      await builders.createPhoto(stand, uploader, 'First tomatoes');
       const page = await openApp({ position: emptyPosition });
       await openStand(page, stand.name);
       await page.getByRole('button', { name: 'Open photo 1 of 2' }).tap();
@@ -105,12 +106,11 @@ test('blocking an author hides their updates and photos', async ({
   builders,
   emptyPosition,
   openApp,
-  stack,
 }) => {
   const owner = await api.createUser({ displayName: 'Hazel' });
   const stand = await builders.createStand({ owner });
   await builders.createUpdate(stand, owner);
-  await createPhoto(stack, stand, owner, 'First tomatoes');
+  await builders.createPhoto(stand, owner, 'First tomatoes');
   const page = await openApp({ position: emptyPosition, user: await api.createUser() });
   const detail = await openStand(page, stand.name);
   await expect(detail.getByTestId('stand-photo')).toBeVisible();
@@ -140,11 +140,10 @@ test('unblocking an author shows their updates again', async ({
   await expect(detail.getByText('No updates yet.')).toBeVisible();
   await closeStand(page);
 
-  await page.getByTestId('profile-tab').tap();
-  await page.getByRole('button', { name: 'Blocked people' }).tap();
+  await openFromProfile(page, 'Blocked people');
   await page.getByRole('button', { name: 'Unblock Hazel' }).tap();
 
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await goBack(page);
   await page.getByTestId('explore-tab').tap();
   await openStand(page, stand.name);
   await expect(detail.getByText(update.text)).toBeVisible();

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { openAddStand, submitStand } from './support/addStand';
 import { runBeforeChecks } from './support/checks';
 import { expect, test } from './support/fixtures';
+import { openFromProfile } from './support/navigation';
 import { pickPhoto } from './support/photos';
 import { SEEDED_POSITION } from './support/positions';
 import { openStand } from './support/standDetail';
@@ -10,19 +11,10 @@ import { dragByTouch } from './support/touch';
 // The first photo check also loads the classifier.
 const PHOTO_CHECK_TIMEOUT_MS = 45_000;
 
-async function openMySubmissions(page: Page) {
-  await page.getByTestId('profile-tab').tap();
-  await page.getByRole('button', { name: 'My submissions' }).tap();
-}
-
 async function openPhotoPreview(page: Page, standName: string) {
   const detail = await openStand(page, standName);
   await detail.getByTestId('add-photo-button').tap();
   await pickPhoto(page.getByTestId('photo-library-button'));
-}
-
-async function fetchSubmissions(api, user) {
-  return (await api.fetchJson('GET', '/me/submissions', { user })).items;
 }
 
 test('a submitted stand is pending, then approved and on another user’s map', async ({
@@ -36,7 +28,7 @@ test('a submitted stand is pending, then approved and on another user’s map', 
   await runBeforeChecks(stack, 'stand', async () => {
     await submitStand(page, { name: 'Juniper Hill Eggs' });
     await expect(page.getByText('Submitted — it will appear after checks.')).toBeVisible();
-    await openMySubmissions(page);
+    await openFromProfile(page, 'My submissions');
     await expect(page.getByTestId('submission-card')).toContainText('Pending');
   });
 
@@ -55,7 +47,7 @@ test('a stand without a category is not submitted', async ({ api, emptyPosition,
   await page.getByTestId('submit-stand-button').tap();
 
   await expect(page.getByText('Choose at least one kind of goods.')).toBeInViewport();
-  expect(await fetchSubmissions(api, user)).toEqual([]);
+  expect(await api.fetchSubmissions(user)).toEqual([]);
 });
 
 test('dragging the pin moves the submitted stand', async ({ api, openApp }) => {
@@ -81,7 +73,7 @@ test('Retake uploads nothing', async ({ api, builders, emptyPosition, openApp })
   await page.getByRole('button', { name: 'Retake' }).tap();
 
   await expect(page.getByTestId('photo-library-button')).toBeVisible();
-  expect(await fetchSubmissions(api, user)).toEqual([]);
+  expect(await api.fetchSubmissions(user)).toEqual([]);
 });
 
 test('a shared photo is hidden from other users until it is approved', async ({
@@ -102,7 +94,7 @@ test('a shared photo is hidden from other users until it is approved', async ({
 
   await runBeforeChecks(stack, 'photo', async () => {
     await page.getByRole('button', { name: 'Share', exact: true }).tap();
-    await expect.poll(() => fetchSubmissions(api, user)).toMatchObject([{ status: 'pending' }]);
+    await expect.poll(() => api.fetchSubmissions(user)).toMatchObject([{ status: 'pending' }]);
     expect(await fetchVisiblePhotos()).toEqual([]);
   });
 
@@ -126,7 +118,7 @@ test('a stand and its photo added offline arrive once after reconnecting', async
 
   await expect(page.getByTestId('sync-banner')).toBeHidden();
   await expect
-    .poll(() => fetchSubmissions(api, user))
+    .poll(() => api.fetchSubmissions(user))
     .toMatchObject([
       { submissionType: 'photo', standName: 'Juniper Hill Eggs' },
       { submissionType: 'stand', standName: 'Juniper Hill Eggs' },

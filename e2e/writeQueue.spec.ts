@@ -29,7 +29,7 @@ const actionsArbitrary = fc.shuffledSubarray([...actionNames, ...actionNames], {
   minLength: actionNames.length,
 });
 
-// null lets a write through. A server restart takes seconds, so each run has exactly one.
+// null applies no fault. A server restart takes seconds, so each run has exactly one.
 const faultsArbitrary = fc
   .tuple(
     fc.array(fc.option(fc.constantFrom(...FAULTS), { freq: 3 }), { minLength: 150 }),
@@ -64,7 +64,7 @@ async function restartServer() {
 
 /** Creates an owner, and returns the writes of their actions with the state that must result. */
 async function createScenario(actions) {
-  const builders = createBuilders(server.database.privileged, allocateEmptyPosition());
+  const builders = createBuilders(server, allocateEmptyPosition());
   const user = await createApiClient(server).createUser();
   const ownedStand = await builders.createStand({ owner: user });
   const expected = createInitialState(user);

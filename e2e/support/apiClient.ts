@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@wayside/core';
-import type { DevelopmentStack } from '../../dev/stack';
+import type { DevelopmentServer } from '../../dev/server';
 
 export type TestUser = User & { token: string };
 
@@ -9,17 +9,16 @@ interface RequestOptions {
   body?: object;
 }
 
-export function createApiClient(stack: DevelopmentStack) {
-  /** Resolves for every status. A `FormData` body is sent as multipart, any other as JSON. */
+export function createApiClient(server: DevelopmentServer) {
+  /** Resolves for every status. */
   async function sendRequest(method: string, path: string, { user, body }: RequestOptions = {}) {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(stack.apiUrl + path, {
+    const response = await fetch(server.apiUrl + path, {
       method,
       headers: {
         ...(user && { Authorization: `Bearer ${user.token}` }),
-        ...(isJson && { 'Content-Type': 'application/json' }),
+        ...(body && { 'Content-Type': 'application/json' }),
       },
-      body: isJson ? JSON.stringify(body) : body,
+      body: JSON.stringify(body),
     });
     const text = await response.text();
     const hasJson = response.headers.get('Content-Type')?.includes('json');
@@ -35,10 +34,9 @@ export function createApiClient(stack: DevelopmentStack) {
     return body;
   }
 
-  /** The server sends at most 5 codes to one `email` in 15 minutes, so prefer `createUser`. */
   async function signIn(email: string): Promise<TestUser> {
     await fetchJson('POST', '/auth/code', { body: { email } });
-    const code = stack.mailer.getLatestSignInCode(email);
+    const code = server.mailer.getLatestSignInCode(email);
     const { token, user } = await fetchJson('POST', '/auth/verify', { body: { email, code } });
     return { ...user, token };
   }
@@ -46,15 +44,18 @@ export function createApiClient(stack: DevelopmentStack) {
   async function createUser({
     displayName = 'Robin',
     role = 'visitor',
-    notifyUpdates = false,
   }: Partial<TestUser> = {}): Promise<TestUser> {
     const user = await signIn(`user-${randomUUID().slice(0, 8)}@wayside.test`);
-    await stack.database.privileged.executeStatement(
-      'UPDATE users SET display_name = $2, role = $3, notify_updates = $4 WHERE id = $1',
-      [user.id, displayName, role, notifyUpdates],
+    await server.database.privileged.executeStatement(
+      'UPDATE users SET display_name = $2, role = $3 WHERE id = $1',
+      [user.id, displayName, role],
     );
-    return { ...user, displayName, role, notifyUpdates };
+    return { ...user, displayName, role };
   }
 
-  return { sendRequest, fetchJson, signIn, createUser };
+  async function fetchSubmissions(user: TestUser) {
+    return (await fetchJson('GET', '/me/submissions', { user })).items;
+  }
+
+  return { sendRequest, fetchJson, fetchSubmissions, createUser };
 }

@@ -4,7 +4,7 @@ import { SECURE_STORAGE_PREFIX } from '../../dev/preview/adapters/keyValueStorag
 import type { TestUser } from './apiClient';
 import { SEEDED_POSITION } from './positions';
 
-export interface AppOptions extends BrowserContextOptions {
+export interface AppOptions {
   /** The device's position, or `denied` to refuse the permission. Defaults to `SEEDED_POSITION`. */
   position?: Coordinates | 'denied';
   /** Starts signed in. */
@@ -29,11 +29,10 @@ function buildLocationOptions(position: Coordinates | 'denied') {
 
 export function buildContextOptions(
   previewUrl: string,
-  { position = SEEDED_POSITION, user, ...contextOptions }: AppOptions,
+  { position = SEEDED_POSITION, user }: AppOptions,
 ): BrowserContextOptions {
   return {
     ...buildLocationOptions(position),
     storageState: user && buildStorageState(previewUrl, user),
-    ...contextOptions,
   };
 }

@@ -6,6 +6,7 @@ import { createApiClient } from './apiClient';
 import { type AppOptions, buildContextOptions } from './appContext';
 import { createBuilders } from './builders';
 import { allocateEmptyPosition } from './positions';
+import { getMiddayZone } from './timeZone';
 
 const STACK_START_TIMEOUT_MS = 240_000;
 const APP_START_TIMEOUT_MS = 60_000;
@@ -13,6 +14,8 @@ const APP_START_TIMEOUT_MS = 60_000;
 interface TestFixtures {
   api: ReturnType<typeof createApiClient>;
   builders: ReturnType<typeof createBuilders>;
+  /** The app's time zone. It is midday there, so the date cannot change during a test. */
+  deviceZone: ReturnType<typeof getMiddayZone>;
   /** A position with no stands nearby, unique to the test. `builders` creates stands there. */
   emptyPosition: Coordinates;
   /** Opens the app as a fresh install, in a new browser context. */
@@ -40,17 +43,21 @@ export const test = baseTest.extend<TestFixtures, { stack: DevelopmentStack }>({
 
   api: ({ stack }, provide) => provide(createApiClient(stack)),
 
+  deviceZone: ({}, provide) => provide(getMiddayZone()),
+
   emptyPosition: ({}, provide) => provide(allocateEmptyPosition()),
 
-  builders: ({ stack, emptyPosition }, provide) =>
-    provide(createBuilders(stack.database.privileged, emptyPosition)),
+  builders: ({ stack, emptyPosition }, provide) => provide(createBuilders(stack, emptyPosition)),
 
-  async openApp({ browser, stack }, provide) {
+  async openApp({ browser, deviceZone, stack }, provide) {
     const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
 
     await provide(async (options = {}) => {
-      const context = await browser.newContext(buildContextOptions(stack.previewUrl, options));
+      const context = await browser.newContext({
+        ...buildContextOptions(stack.previewUrl, options),
+        timezoneId: deviceZone.timezoneId,
+      });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));

@@ -1,13 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 
+export function readStoredText(page: Page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
 /** Waits until the stored cache contains `text`, because the app saves at most once a second. */
 export async function waitForStoredText(page: Page, text: string) {
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
+  await expect.poll(() => readStoredText(page)).toContain(text);
 }
 
 /** Starts the app again without a connection. `context.setOffline(false)` restores it. */
 export async function restartOffline(page: Page) {
-  // An offline browser cannot load the preview's code, so only the API is cut off until it has.
+  // An offline browser cannot load the preview's code, so only API requests are aborted at first.
   await page.route('**/api/**', (route) =>
     route.request().resourceType() === 'script' ? route.continue() : route.abort(),
   );

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import type { DevelopmentStack } from '../../dev/stack';
 
-/** Completes the sign-in screen, which must be open. A new user chooses `displayName`. */
-export async function signInThroughScreens(
+/** Completes the sign-in screen, which must be open, for an `email` that has no account. */
+export async function signInAsNewUser(
   page: Page,
   stack: DevelopmentStack,
   email: string,
@@ -17,9 +17,7 @@ export async function signInThroughScreens(
   await expect(codeInput).toBeHidden();
 
   const nameInput = page.getByTestId('display-name-input');
-  if (await nameInput.isVisible()) {
-    await nameInput.fill(displayName);
-    await page.getByTestId('save-name-button').tap();
-    await expect(nameInput).toBeHidden();
-  }
+  await nameInput.fill(displayName);
+  await page.getByTestId('save-name-button').tap();
+  await expect(nameInput).toBeHidden();
 }

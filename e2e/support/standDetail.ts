@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { insertPhoto } from '../../dev/seed/insertPhoto';
-import type { DevelopmentStack } from '../../dev/stack';
+import { goBack } from './navigation';
 
 /** Switches Explore to its list, unless the list is already shown. */
 export async function showStandList(page: Page) {
@@ -21,15 +20,6 @@ export async function openStand(page: Page, name: string) {
 }
 
 export async function closeStand(page: Page) {
-  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await goBack(page);
   await expect(page.getByTestId('stand-detail')).toBeHidden();
-}
-
-/** Inserts an approved gallery photo. The gallery shows the newest first. */
-export function createPhoto(stack: DevelopmentStack, stand, uploader, caption: string) {
-  return insertPhoto(
-    { db: stack.database.privileged, mediaStorage: stack.mediaStorage },
-    { displayNames: ['tomatoes', 'corn', 'eggs'], framing: 'wide', variant: 0 },
-    { stand_id: stand.id, uploader_id: uploader.id, caption, created_at: new Date() },
-  );
 }

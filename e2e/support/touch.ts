@@ -30,7 +30,8 @@ async function moveTouchPoints(page: Page, paths: { from: Point; to: Point }[], 
     type: 'touchStart',
     touchPoints: getTouchPoints(0),
   });
-  await page.waitForTimeout(holdMs);
+  // A timer in the page always fires after the page's shorter long-press timer.
+  await page.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), holdMs);
   for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
     await session.send('Input.dispatchTouchEvent', {
       type: 'touchMove',
