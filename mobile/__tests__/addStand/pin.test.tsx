@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { isInBounds } from '@wayside/core';
 import { buildPage, buildStand } from '../support/builders';
 import { createDeferred } from '../support/deferred';
 import { createFakeAdapters, DEFAULT_POSITION } from '../support/fakeAdapters';
 import { createFakeApi } from '../support/fakeApi';
-import { enterText, pressButton, setOnline } from '../support/interactions';
+import { enterText, pressButton, pressByRole, setOnline } from '../support/interactions';
 import { MAP_CENTER, renderAddStand, submitStand } from './renderAddStand';
 
 const OTHER_COORDINATES = { lat: 44.41, lng: -72.14 };
@@ -18,13 +19,28 @@ test('starts at the device’s position', async () => {
   expect(await submitStand(api)).toMatchObject(DEFAULT_POSITION);
 });
 
-test('starts at the map center when location is denied', async () => {
-  const adapters = createFakeAdapters();
-  adapters.location.requestPosition.mockResolvedValue({ status: 'denied' });
+describe('with location denied', () => {
+  let api;
 
-  const { api } = await renderAddStand({ adapters });
+  beforeEach(async () => {
+    const adapters = createFakeAdapters();
+    adapters.location.requestPosition.mockResolvedValue({ status: 'denied' });
+    ({ api } = await renderAddStand({ adapters }));
+  });
 
-  expect(await submitStand(api)).toMatchObject(MAP_CENTER);
+  test('opens the map on Explore’s center', () => {
+    expect(isInBounds(MAP_CENTER, screen.getByTestId('pin-map').props.bounds)).toBe(true);
+  });
+
+  test('refuses Submit until the user places the pin', async () => {
+    await enterText('Name', 'Meadowlark Farm');
+    await pressByRole('checkbox', 'Eggs');
+
+    await pressButton('Submit');
+
+    expect(screen.getByTestId('toast')).toHaveTextContent(/Tap the map where the stand is/);
+    expect(api.getRequests('POST /stands')).toEqual([]);
+  });
 });
 
 test('asks the user to place the pin when no position arrives', async () => {

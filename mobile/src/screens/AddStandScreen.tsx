@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { NearbyStandsCard } from '../components/addStand/NearbyStandsCard';
 import { PinMap } from '../components/addStand/PinMap';
 import { StandFields } from '../components/addStand/StandFields';
@@ -14,6 +15,7 @@ import { useScrollToError } from '../hooks/useScrollToError';
 import { useSingleFlight } from '../hooks/useSingleFlight';
 import { useStandPin } from '../hooks/addStand/useStandPin';
 import { useSubmissionToast } from '../hooks/useSubmissionToast';
+import { useShowToast } from '../hooks/useToast';
 import type { RootScreenProps } from '../navigation/routeParams';
 import type { PickedPhoto } from '../utils/pickedPhoto';
 
@@ -26,15 +28,22 @@ export function AddStandScreen({ route }: RootScreenProps<'AddStand'>): ReactNod
   const { stands: nearbyStands } = useNearbyStands(pin.coordinates, NEARBY_RADIUS_METERS);
   const { control, formState, handleSubmit } = useAddStandForm(pin.coordinates);
   const [photo, setPhoto] = useState<PickedPhoto | null>(null);
-  const { scrollViewRef, trackField, scrollToFirstError } =
-    useScrollToError<keyof AddStandValues>();
+  const { scrollViewRef, trackField, scrollToFirstError } = useScrollToError<
+    keyof AddStandValues | 'pin'
+  >();
   const enqueueWithPhoto = useEnqueueWithPhoto();
+  const showToast = useShowToast();
   const showSubmissionToast = useSubmissionToast();
   const closeScreen = useDiscardConfirmation(
     formState.isDirty || photo !== null || pin.isMovedByUser,
   );
 
   async function submitStand(values: AddStandValues): Promise<void> {
+    if (!pin.isPlaced) {
+      scrollToFirstError({ pin: true });
+      showToast({ message: 'Tap the map where the stand is, then submit.' });
+      return;
+    }
     const stand = { ...values, ...pin.coordinates, id: createUuid() };
     if (await enqueueWithPhoto([{ type: 'create_stand', stand }], photo, { stand })) {
       showSubmissionToast();
@@ -57,7 +66,9 @@ export function AddStandScreen({ route }: RootScreenProps<'AddStand'>): ReactNod
         />
       }
     >
-      <PinMap pin={pin} nearbyStands={nearbyStands} />
+      <View onLayout={trackField('pin')}>
+        <PinMap pin={pin} nearbyStands={nearbyStands} />
+      </View>
       {nearbyStands.length > 0 && (
         <NearbyStandsCard pinCoordinates={pin.coordinates} stands={nearbyStands} />
       )}

@@ -80,7 +80,7 @@ export function PinMap({ pin, nearbyStands }: PinMapProps): ReactNode {
           style={styles.locateButton}
         />
       </View>
-      {pin.needsPlacement ? (
+      {!pin.isPlaced && !pin.isLocating ? (
         <Notice
           tone="warning"
           icon="map-marker-question-outline"

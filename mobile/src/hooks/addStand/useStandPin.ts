@@ -16,8 +16,8 @@ export interface StandPin extends PinState {
   mapRef: RefObject<MapViewHandle | null>;
   initialBounds: Bounds;
   isLocating: boolean;
-  /** True when the position could not be read and the user has not placed the pin. */
-  needsPlacement: boolean;
+  /** False while the pin is only a guess: neither a fresh position nor the user has placed it. */
+  isPlaced: boolean;
   movePin: (coordinates: Coordinates) => void;
   /** Reads the position and moves the pin there, unless the user moves the pin in the meantime. */
   movePinToPosition: () => Promise<PositionResult>;
@@ -68,6 +68,6 @@ export function useStandPin(mapCenter: Coordinates): StandPin {
   }, []);
 
   const isLocating = positionStatus === 'locating';
-  const needsPlacement = !isLocating && positionStatus !== 'granted' && !pin.isMovedByUser;
-  return { ...pin, mapRef, initialBounds, isLocating, needsPlacement, movePin, movePinToPosition };
+  const isPlaced = positionStatus === 'granted' || pin.isMovedByUser;
+  return { ...pin, mapRef, initialBounds, isLocating, isPlaced, movePin, movePinToPosition };
 }
