@@ -3,6 +3,8 @@ import { type Coordinates, EARTH_RADIUS_METERS, RADIANS_PER_DEGREE } from './dis
 /** Degrees. `west > east` means that the area crosses the antimeridian. */
 export type Bounds = [west: number, south: number, east: number, north: number];
 
+export const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
+
 /** The height and width of an area, in degrees. */
 export interface BoundsSpan {
   latSpan: number;

@@ -3,7 +3,7 @@ import { MapMarker } from '../map/MapMarker';
 import { MapPolyline } from '../map/MapPolyline';
 import { MapView } from '../map/MapView';
 import { connectivity } from './connectivity';
-import { DateTimePicker } from './DateTimePicker';
+import { TimePicker } from './TimePicker';
 import { dialogs } from './dialogs';
 import { externalLinks } from './externalLinks';
 import { openFileStorage } from './fileStorage';
@@ -32,7 +32,7 @@ export const previewAdapters: Adapters = {
   MapMarker,
   MapPolyline,
   PhotoView,
-  DateTimePicker,
+  TimePicker,
 
   connectivity,
   dialogs,

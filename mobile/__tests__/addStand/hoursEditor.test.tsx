@@ -11,7 +11,7 @@ async function renderInMode(modeLabel) {
 async function pickTime(buttonName, hour, minute = 0) {
   await pressButton(buttonName);
   const date = new Date(2027, 5, 5, hour, minute);
-  await act(async () => fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date));
+  await act(async () => fireEvent(screen.getByTestId('time-picker'), 'confirm', date));
 }
 
 async function submitHours(api) {

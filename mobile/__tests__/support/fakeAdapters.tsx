@@ -8,7 +8,7 @@ import type {
   UploadRequest,
 } from '../../src/adapters';
 import { createFakeConnectivity } from './fakes/connectivity';
-import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { FakeTimePicker } from './fakes/FakeTimePicker';
 import { FakePhotoView } from './fakes/FakePhotoView';
 import { FakeMapMarker, FakeMapPolyline, FakeMapView } from './fakes/map';
 import { createFakeFileStorage, createFakeKeyValueStorage } from './fakes/storage';
@@ -69,7 +69,7 @@ export function createFakeAdapters() {
     MapMarker: FakeMapMarker,
     MapPolyline: FakeMapPolyline,
     PhotoView: FakePhotoView,
-    DateTimePicker: FakeDateTimePicker,
+    TimePicker: FakeTimePicker,
 
     connectivity: createFakeConnectivity(),
     dialogs: { requestConfirmation: jest.fn().mockResolvedValue(true) },

@@ -46,8 +46,7 @@ export interface ExternalLinks {
 }
 
 /** A modal picker that is open while it is mounted. */
-export interface DateTimePickerProps {
-  mode: 'date' | 'time';
+export interface TimePickerProps {
   title: string;
   initialValue: Date;
   colorScheme: 'light' | 'dark';

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import type { ColorScheme } from '../styles/theme';
 import type {
   Connectivity,
-  DateTimePickerProps,
+  TimePickerProps,
   Dialogs,
   ExternalLinks,
   KeyValueStorage,
@@ -34,7 +34,7 @@ export interface Adapters {
   MapMarker: ComponentType<MapMarkerProps>;
   MapPolyline: ComponentType<MapPolylineProps>;
   PhotoView: ComponentType<PhotoViewProps>;
-  DateTimePicker: ComponentType<DateTimePickerProps>;
+  TimePicker: ComponentType<TimePickerProps>;
 
   connectivity: Connectivity;
   dialogs: Dialogs;

@@ -1,8 +1,12 @@
 const COUNT_FORMAT = new Intl.NumberFormat();
 
+export function formatNumber(count: number): string {
+  return COUNT_FORMAT.format(count);
+}
+
 /** `formatCount(2, 'stop')` is "2 stops". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins words as "a, b and c". Hermes has no `Intl.ListFormat`. */

@@ -12,12 +12,13 @@ import {
   longitudeSchema,
   MAX_SEARCH_LENGTH,
   parseLocalTime,
+  WORLD_BOUNDS,
 } from '@wayside/core';
 import * as v from 'valibot';
 import type { DistanceCursor } from '../db/nearestStands';
 import type { PageRequest } from '../db/pagination';
 import { ApiError } from '../errors';
-import { type StandSearch, WORLD_BOUNDS } from '../services/standSearch';
+import type { StandSearch } from '../services/standSearch';
 import { createNumericTextSchema, createPageSchema, parseInput } from './requestParsing';
 
 // Unit vectors are at most 2 apart, plus rounding error.

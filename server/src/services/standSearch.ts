@@ -7,6 +7,7 @@ import {
   type SearchSuggestions,
   type StandCluster,
   type StandSummary,
+  WORLD_BOUNDS,
 } from '@wayside/core';
 import { findGoodsNames } from '../db/goodsSuggestions';
 import { type DistanceCursor, findNearestStands } from '../db/nearestStands';
@@ -14,8 +15,6 @@ import type { PageRequest, SerializedPage } from '../db/pagination';
 import type { Queryable } from '../db/queryable';
 import { findStandClusters } from '../db/standClusters';
 import { buildSearchQuery, type StandCriteria } from '../db/standFilters';
-
-export const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
 
 const MAX_SUGGESTION_COUNT = 5;
 const GOODS_SUGGESTION_MARGIN_DEGREES = 0.5;

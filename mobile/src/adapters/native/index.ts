@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Appearance, Platform } from 'react-native';
 import type { Adapters } from '..';
-import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { AndroidTimePicker } from './AndroidTimePicker';
 import { getApiBaseUrl } from './apiBaseUrl';
 import { createConnectivity } from './connectivity';
 import { dialogs } from './dialogs';
@@ -11,7 +11,7 @@ import { fileStorage } from './fileStorage';
 import { fileUploader } from './fileUploader';
 import { imageCompressor } from './imageCompressor';
 import { imagePicker } from './imagePicker';
-import { IosDateTimePicker } from './IosDateTimePicker';
+import { IosTimePicker } from './IosTimePicker';
 import { location } from './location';
 import { MapMarker } from './MapMarker';
 import { MapPolyline } from './MapPolyline';
@@ -32,7 +32,7 @@ export const nativeAdapters: Adapters = {
   MapMarker,
   MapPolyline,
   PhotoView,
-  DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+  TimePicker: Platform.OS === 'ios' ? IosTimePicker : AndroidTimePicker,
 
   connectivity: createConnectivity(apiBaseUrl),
   dialogs,

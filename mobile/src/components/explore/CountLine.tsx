@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { AreaResults } from '../../hooks/explore/useAreaResults';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/theme';
-import { formatCount } from '../../utils/countText';
+import { formatCount, formatNumber } from '../../utils/countText';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import type { FilterProps } from './FilterChips';
@@ -17,9 +17,9 @@ function describeCount({ status, standCount }: AreaResults, hours: StandFilter['
   }
   switch (hours) {
     case 'open_now':
-      return `${standCount.toLocaleString()} open now`;
+      return `${formatNumber(standCount)} open now`;
     case 'unknown':
-      return `${standCount.toLocaleString()} with unknown hours`;
+      return `${formatNumber(standCount)} with unknown hours`;
     case 'any':
       return `${formatCount(standCount, 'stand')} ${status === 'ready' ? 'in this area' : 'saved on this phone'}`;
   }
@@ -52,7 +52,7 @@ export function CountLine({
       </AppText>
       {results.unknownHoursCount > 0 && (
         <HoursLink
-          label={`${results.unknownHoursCount.toLocaleString()} more with unknown hours`}
+          label={`${formatNumber(results.unknownHoursCount)} more with unknown hours`}
           onPress={() => onFilterChange({ ...filter, hours: 'unknown' })}
         />
       )}

@@ -1,6 +1,7 @@
 import type { StandFilter } from '@wayside/core';
 import type { AreaResults } from '../../hooks/explore/useAreaResults';
 import { EMPTY_FILTER } from '../../utils/areaSearch';
+import { formatNumber } from '../../utils/countText';
 import type { PlaceholderProps } from '../common/Placeholder';
 
 interface EmptyStateActions {
@@ -33,7 +34,7 @@ export function getEmptyState(
       icon: 'clock-outline',
       heading: 'None listed as open right now',
       action: {
-        label: `Show ${unknownHoursCount.toLocaleString()} with unknown hours`,
+        label: `Show ${formatNumber(unknownHoursCount)} with unknown hours`,
         onPress: () => onFilterChange({ ...filter, hours: 'unknown' }),
       },
     };

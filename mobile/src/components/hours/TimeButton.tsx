@@ -17,7 +17,7 @@ interface TimeButtonProps {
 export function TimeButton({ label, value, onChange }: TimeButtonProps): ReactNode {
   const styles = useStyles();
   const { colorScheme } = useTheme();
-  const { DateTimePicker } = useAdapters();
+  const { TimePicker } = useAdapters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function handlePress(): void {
@@ -42,8 +42,7 @@ export function TimeButton({ label, value, onChange }: TimeButtonProps): ReactNo
         </AppText>
       </Touchable>
       {isPickerOpen && (
-        <DateTimePicker
-          mode="time"
+        <TimePicker
           title={label}
           initialValue={value}
           colorScheme={colorScheme}

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import type { QueueName } from '../../lib/moderation';
 import { MIN_TOUCH_SIZE, SPACING } from '../../styles/theme';
 import { createStylesHook } from '../../styles/themedStyles';
+import { formatNumber } from '../../utils/countText';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { QUEUE_DEFINITIONS, QUEUE_NAMES } from './queueDefinitions';
@@ -35,7 +36,7 @@ export function QueueTabs({ counts, selectedName, onSelect }: QueueTabsProps): R
               testID={`${name}-queue-tab`}
             >
               <AppText variant="heading" color={color}>
-                {counts?.[name].toLocaleString() ?? '–'}
+                {counts ? formatNumber(counts[name]) : '–'}
               </AppText>
               <AppText variant="metadata" color={color}>
                 {label}

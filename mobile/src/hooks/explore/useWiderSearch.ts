@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type Bounds, getBoundsCenter, type StandSummary } from '@wayside/core';
+import { type Bounds, getBoundsCenter, type StandSummary, WORLD_BOUNDS } from '@wayside/core';
 import { useEffect } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { type AreaSearch, fetchStandPage } from '../../lib/standSearch';
@@ -9,8 +9,6 @@ import { getCachedStands } from '../../offline/cachedStands';
 import { createEnclosingBounds, getBoundsCorners } from '../../utils/mapBounds';
 import { useIsOnline } from '../useDevice';
 import { useShowToast } from '../useToast';
-
-const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
 
 /** `widenArea` zooms out just far enough to show the nearest stand that matches the filter. */
 export function useWiderSearch(

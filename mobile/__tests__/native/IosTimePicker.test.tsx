@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { IosDateTimePicker } from '../../src/adapters/native/IosDateTimePicker';
+import { IosTimePicker } from '../../src/adapters/native/IosTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => require('react-native').View);
 
@@ -9,8 +9,7 @@ const SELECTED_VALUE = new Date(2027, 5, 5, 10, 30);
 function renderPicker() {
   const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
   render(
-    <IosDateTimePicker
-      mode="time"
+    <IosTimePicker
       title="Opens at"
       initialValue={INITIAL_VALUE}
       colorScheme="dark"
@@ -31,7 +30,7 @@ test('confirms the initial value when nothing was changed', () => {
 test('confirms the selected value once, on Done', () => {
   const { onConfirm } = renderPicker();
 
-  fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, SELECTED_VALUE);
+  fireEvent(screen.getByTestId('time-picker'), 'valueChange', {}, SELECTED_VALUE);
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(onConfirm.mock.calls).toEqual([[SELECTED_VALUE]]);
@@ -48,5 +47,5 @@ test('cancels on Cancel', () => {
 test("follows the app's color scheme", () => {
   renderPicker();
 
-  expect(screen.getByTestId('date-time-picker')).toHaveProp('themeVariant', 'dark');
+  expect(screen.getByTestId('time-picker')).toHaveProp('themeVariant', 'dark');
 });

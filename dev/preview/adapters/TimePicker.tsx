@@ -1,23 +1,22 @@
 import { format, parse } from 'date-fns';
 import { type ReactElement, useState } from 'react';
-import type { DateTimePickerProps } from '../../../mobile/src/adapters';
+import type { TimePickerProps } from '../../../mobile/src/adapters';
 import { Dialog } from './Dialog';
 
-const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+const INPUT_FORMAT = 'HH:mm';
 
-export function DateTimePicker({
-  mode,
+export function TimePicker({
   title,
   initialValue,
   colorScheme,
   onConfirm,
   onCancel,
-}: DateTimePickerProps): ReactElement {
-  const [inputValue, setInputValue] = useState(format(initialValue, INPUT_FORMATS[mode]));
+}: TimePickerProps): ReactElement {
+  const [inputValue, setInputValue] = useState(format(initialValue, INPUT_FORMAT));
 
   function handleClose(isConfirmed: boolean): void {
     if (isConfirmed) {
-      onConfirm(parse(inputValue, INPUT_FORMATS[mode], initialValue));
+      onConfirm(parse(inputValue, INPUT_FORMAT, initialValue));
     } else {
       onCancel();
     }
@@ -32,10 +31,10 @@ export function DateTimePicker({
       onClose={handleClose}
     >
       <input
-        type={mode}
+        type="time"
         required
         aria-label={title}
-        data-testid="date-time-picker"
+        data-testid="time-picker"
         value={inputValue}
         onChange={(event) => setInputValue(event.target.value)}
       />

@@ -1,14 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
-import type { DateTimePickerProps } from '../device';
+import type { TimePickerProps } from '../device';
 
 /** The system dialog. It has no title, and takes its colors from the activity's theme. */
-export function AndroidDateTimePicker({
-  mode,
-  initialValue,
-  onConfirm,
-  onCancel,
-}: DateTimePickerProps): null {
+export function AndroidTimePicker({ initialValue, onConfirm, onCancel }: TimePickerProps): null {
   const confirmValue = useEffectEvent(onConfirm);
   const cancelPicker = useEffectEvent(onCancel);
   const getInitialValue = useEffectEvent(() => initialValue);
@@ -23,7 +18,7 @@ export function AndroidDateTimePicker({
       }
     }
     DateTimePickerAndroid.open({
-      mode,
+      mode: 'time',
       value: getInitialValue(),
       onValueChange: (_event, value) => confirmValue(value),
       onDismiss: handleDismiss,
@@ -31,9 +26,9 @@ export function AndroidDateTimePicker({
     });
     return () => {
       isMounted = false;
-      void DateTimePickerAndroid.dismiss(mode);
+      void DateTimePickerAndroid.dismiss('time');
     };
-  }, [mode]);
+  }, []);
 
   return null;
 }

@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
-import { AndroidDateTimePicker } from '../../src/adapters/native/AndroidDateTimePicker';
+import { AndroidTimePicker } from '../../src/adapters/native/AndroidTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
@@ -11,8 +11,7 @@ const SELECTED_VALUE = new Date(2027, 5, 5, 10, 30);
 
 function buildPicker(props = {}) {
   return (
-    <AndroidDateTimePicker
-      mode="time"
+    <AndroidTimePicker
       title="Opens at"
       initialValue={INITIAL_VALUE}
       colorScheme="light"

@@ -3,17 +3,16 @@ import { type ReactElement, useState } from 'react';
 import { Modal, Pressable, StyleSheet, Text, TouchableOpacity, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS_BY_SCHEME, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../../styles/theme';
-import type { DateTimePickerProps } from '../device';
+import type { TimePickerProps } from '../device';
 
 /** The iOS picker is an inline view, so this component supplies its sheet and buttons. */
-export function IosDateTimePicker({
-  mode,
+export function IosTimePicker({
   title,
   initialValue,
   colorScheme,
   onConfirm,
   onCancel,
-}: DateTimePickerProps): ReactElement {
+}: TimePickerProps): ReactElement {
   const [value, setValue] = useState(initialValue);
   const insets = useSafeAreaInsets();
   const colors = COLORS_BY_SCHEME[colorScheme];
@@ -44,12 +43,12 @@ export function IosDateTimePicker({
           </View>
           <NativeDateTimePicker
             style={styles.picker}
-            mode={mode}
+            mode="time"
             display="spinner"
             themeVariant={colorScheme}
             value={value}
             onValueChange={(_event, selectedValue) => setValue(selectedValue)}
-            testID="date-time-picker"
+            testID="time-picker"
           />
         </View>
       </View>
