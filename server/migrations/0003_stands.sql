@@ -131,6 +131,12 @@ END $$;
 CREATE VIEW merged_stands AS SELECT id, merged_into FROM stands WHERE status = 'merged';
 GRANT SELECT ON merged_stands TO wayside_app;
 
+-- Returns the target of a merged stand, or stand_id itself.
+CREATE FUNCTION get_surviving_stand_id(stand_id uuid) RETURNS uuid LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN coalesce((SELECT merged_into FROM merged_stands WHERE id = stand_id), stand_id);
+END $$;
+
 -- Follows merges from stand_id and returns the surviving id, or null when the stand does not exist.
 -- The shared lock delays any merge, which takes it exclusively, until the transaction ends.
 CREATE FUNCTION lock_surviving_stand(stand_id uuid) RETURNS uuid

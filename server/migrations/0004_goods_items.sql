@@ -8,12 +8,15 @@ CREATE TABLE goods_items (
   season_start date,
   season_end date,
   stock_updated_at timestamptz(3) NOT NULL DEFAULT now(),
+  -- The owner whose request last set stock_updated_at.
+  stock_updated_by uuid REFERENCES users ON DELETE SET NULL,
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
   -- Orders a stand's items, including those inserted by one statement.
   created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
   summary json NOT NULL,
   CHECK ((season_start IS NULL) = (season_end IS NULL))
 );
+CREATE INDEX ON goods_items (stock_updated_by) WHERE stock_updated_by IS NOT NULL;
 CREATE INDEX ON goods_items (stand_id, created_at);
 
 -- Stores the API's GoodsItem with the row, because a search returns one for each stand.
@@ -73,6 +76,7 @@ CREATE POLICY delete_owned ON goods_items FOR DELETE USING (is_stand_owner(stand
 
 GRANT SELECT, DELETE,
   INSERT (id, stand_id, name, category, in_stock, note, season_start, season_end,
-    stock_updated_at, updated_at),
-  UPDATE (name, category, in_stock, note, season_start, season_end, stock_updated_at, updated_at)
+    stock_updated_at, stock_updated_by, updated_at),
+  UPDATE (name, category, in_stock, note, season_start, season_end,
+    stock_updated_at, stock_updated_by, updated_at)
   ON goods_items TO wayside_app;

@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS fuzzystrmatch;
-
 CREATE FUNCTION find_lexemes_by_prefix(field text, prefix text) RETURNS SETOF lexeme_counts
 LANGUAGE sql STABLE
 BEGIN ATOMIC
