@@ -1,11 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { isInBounds } from '@wayside/core';
 import { buildPage, buildStand } from '../support/builders';
 import { createDeferred } from '../support/deferred';
 import { createFakeAdapters, DEFAULT_POSITION } from '../support/fakeAdapters';
 import { createFakeApi } from '../support/fakeApi';
 import { enterText, pressButton, pressByRole, setOnline } from '../support/interactions';
-import { MAP_CENTER, renderAddStand, submitStand } from './renderAddStand';
+import { MAP_BOUNDS, renderAddStand, submitStand } from './renderAddStand';
 
 const OTHER_COORDINATES = { lat: 44.41, lng: -72.14 };
 
@@ -28,8 +27,8 @@ describe('with location denied', () => {
     ({ api } = await renderAddStand({ adapters }));
   });
 
-  test('opens the map on Explore’s center', () => {
-    expect(isInBounds(MAP_CENTER, screen.getByTestId('pin-map').props.bounds)).toBe(true);
+  test('opens the map on Explore’s area', () => {
+    expect(screen.getByTestId('pin-map').props.bounds).toEqual(MAP_BOUNDS);
   });
 
   test('refuses Submit until the user places the pin', async () => {

@@ -4,11 +4,11 @@ import { createFakeApi } from '../support/fakeApi';
 import { enterText, pressButton, pressByRole } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
 
-export const MAP_CENTER = { lat: 40, lng: -100 };
+export const MAP_BOUNDS = [-101, 39, -99, 41];
 
 export function renderAddStand({ adapters = createFakeAdapters(), api = createFakeApi() } = {}) {
   api.setDefaultResponse('GET /reverse', { address: 'Near Peacham, VT' });
-  const params = { mapCenter: MAP_CENTER };
+  const params = { mapBounds: MAP_BOUNDS };
   return renderScreen('AddStand', { adapters, api, params, user: buildUser() });
 }
 

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Category, ContentType, Coordinates } from '@wayside/core';
+import type { Bounds, Category, ContentType, Coordinates } from '@wayside/core';
 import type { ReasonRequest } from '../lib/moderation';
 import type { StandReference } from '../offline/writes';
 
@@ -16,8 +16,8 @@ export type RootParams = {
 
   StandDetail: { standId: string };
   PhotoViewer: { standId: string; photoId: string };
-  /** `mapCenter` is where the pin starts when the user's position is unknown. */
-  AddStand: { mapCenter: Coordinates };
+  /** `mapBounds` is where the map opens when the user's position is unknown. */
+  AddStand: { mapBounds: Bounds };
   AddPhoto: { stand: StandReference };
   CheckIn: { stand: StandReference & { categories: Category[] } };
   Report: { stand: StandReference & Coordinates; targetType: ContentType; targetId: string };

@@ -24,7 +24,7 @@ const NEARBY_RADIUS_METERS = 300;
 
 export function AddStandScreen({ route }: RootScreenProps<'AddStand'>): ReactNode {
   const { createUuid } = useAdapters();
-  const pin = useStandPin(route.params.mapCenter);
+  const pin = useStandPin(route.params.mapBounds);
   const { stands: nearbyStands } = useNearbyStands(pin.coordinates, NEARBY_RADIUS_METERS);
   const { control, formState, handleSubmit } = useAddStandForm(pin.coordinates);
   const [photo, setPhoto] = useState<PickedPhoto | null>(null);

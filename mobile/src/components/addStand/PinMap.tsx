@@ -84,7 +84,7 @@ export function PinMap({ pin, nearbyStands }: PinMapProps): ReactNode {
         <Notice
           tone="warning"
           icon="map-marker-question-outline"
-          text="Your location isn’t available. Tap the map where the stand is."
+          text="Your location isn’t available. Zoom in and tap where the stand is."
         />
       ) : (
         <AppText variant="metadata">Tap the map, or hold and drag the pin, to move it.</AppText>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type Bounds, getBoundsCenter } from '@wayside/core';
+import type { Bounds } from '@wayside/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRunSignedIn } from '../../hooks/useRunSignedIn';
@@ -12,7 +12,7 @@ export function AddStandButton({ bounds }: { bounds: Bounds }): ReactNode {
   const runSignedIn = useRunSignedIn();
 
   function openForm(): void {
-    navigation.navigate('AddStand', { mapCenter: getBoundsCenter(bounds) });
+    navigation.navigate('AddStand', { mapBounds: bounds });
   }
 
   return (

@@ -38,10 +38,12 @@ export function ContentStatus({ content }: { content: StandContent }): ReactNode
   if (content.status === 'rejected') {
     return <Notice tone="danger" text={`Not accepted. ${content.checkReason ?? ''}`} />;
   }
-  if (content.checkReason !== null) {
+  // The reason would cover a photo, and My submissions shows it.
+  if (content.checkReason !== null && 'text' in content) {
     return <Notice tone="warning" icon="clock-outline" text={`Pending. ${content.checkReason}`} />;
   }
-  return <Tag label="Pending checks" icon="clock-outline" color="warning" />;
+  const label = content.heldAt === null ? 'Pending checks' : 'Pending a moderator’s review';
+  return <Tag label={label} icon="clock-outline" color="warning" />;
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -1,11 +1,9 @@
-import { type Bounds, type Coordinates, createBoundsAround } from '@wayside/core';
+import { type Bounds, type Coordinates, createBoundsAround, getBoundsCenter } from '@wayside/core';
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { MapViewHandle, PositionResult } from '../../adapters';
 import { useRequestPosition, useUserCoordinates } from '../useDevice';
 
 const POSITION_VIEW_RADIUS_METERS = 200;
-// The center of Explore's map is only a rough guess, so the map starts further out.
-const MAP_CENTER_VIEW_RADIUS_METERS = 3000;
 
 interface PinState {
   coordinates: Coordinates;
@@ -23,8 +21,8 @@ export interface StandPin extends PinState {
   movePinToPosition: () => Promise<PositionResult>;
 }
 
-/** The pin of a new stand. It starts at the device's position, or at `mapCenter` without one. */
-export function useStandPin(mapCenter: Coordinates): StandPin {
+/** The pin of a new stand. It starts at the device's position, or in `mapBounds` without one. */
+export function useStandPin(mapBounds: Bounds): StandPin {
   const lastCoordinates = useUserCoordinates();
   const requestPosition = useRequestPosition();
   const mapRef = useRef<MapViewHandle>(null);
@@ -33,14 +31,11 @@ export function useStandPin(mapCenter: Coordinates): StandPin {
     'locating',
   );
   const [pin, setPin] = useState<PinState>({
-    coordinates: lastCoordinates ?? mapCenter,
+    coordinates: lastCoordinates ?? getBoundsCenter(mapBounds),
     isMovedByUser: false,
   });
   const [initialBounds] = useState(() =>
-    createBoundsAround(
-      pin.coordinates,
-      lastCoordinates ? POSITION_VIEW_RADIUS_METERS : MAP_CENTER_VIEW_RADIUS_METERS,
-    ),
+    lastCoordinates ? createBoundsAround(lastCoordinates, POSITION_VIEW_RADIUS_METERS) : mapBounds,
   );
 
   function movePin(coordinates: Coordinates): void {
