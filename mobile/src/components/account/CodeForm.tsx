@@ -21,9 +21,9 @@ import { TYPOGRAPHY } from '../../styles/theme';
 import { describeError } from '../../utils/errorText';
 import { Button } from '../common/Button';
 import { FormScreen } from '../common/FormScreen';
-import { Notice } from '../common/Notice';
 import { TextField } from '../common/TextField';
 import { BrandHeader } from './BrandHeader';
+import { SignInFooter } from './SignInFooter';
 
 interface CodeFormProps {
   email: string;
@@ -39,7 +39,6 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }: CodeFormProps): R
     resolver: valibotResolver(codeVerificationSchema),
     defaultValues: { email, code: '' },
   });
-  const requestErrorText = formState.errors.root?.message;
 
   const resendMutation = useMutation({
     mutationFn: () => requestSignInCode(apiClient, email),
@@ -75,15 +74,13 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }: CodeFormProps): R
     <FormScreen
       title="Sign in"
       footer={
-        <>
-          {requestErrorText ? <Notice tone="danger" text={requestErrorText} /> : null}
-          <Button
-            label={requestErrorText ? 'Try again' : 'Continue'}
-            isBusy={formState.isSubmitting}
-            onPress={submitForm}
-            testID="verify-code-button"
-          />
-        </>
+        <SignInFooter
+          label="Continue"
+          errorText={formState.errors.root?.message}
+          isBusy={formState.isSubmitting}
+          onPress={submitForm}
+          testID="verify-code-button"
+        />
       }
     >
       <BrandHeader heading="Check your email" message={`We sent a code to ${email}.`} />

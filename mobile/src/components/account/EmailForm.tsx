@@ -11,12 +11,11 @@ import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/theme';
 import { describeError } from '../../utils/errorText';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { FormScreen } from '../common/FormScreen';
-import { Notice } from '../common/Notice';
 import { TextField } from '../common/TextField';
 import { POLICY_PAGES } from './policyPages';
 import { BrandHeader } from './BrandHeader';
+import { SignInFooter } from './SignInFooter';
 import { TextLink } from './TextLink';
 
 const WELCOME_TEXT = {
@@ -40,7 +39,6 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
     resolver: valibotResolver(codeRequestSchema),
     defaultValues: { email: initialEmail },
   });
-  const requestErrorText = formState.errors.root?.message;
 
   const submitForm = useSingleFlight(
     handleSubmit(async ({ email }) => {
@@ -57,15 +55,13 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
     <FormScreen
       title="Sign in"
       footer={
-        <>
-          {requestErrorText ? <Notice tone="danger" text={requestErrorText} /> : null}
-          <Button
-            label={requestErrorText ? 'Try again' : 'Send code'}
-            isBusy={formState.isSubmitting}
-            onPress={submitForm}
-            testID="send-code-button"
-          />
-        </>
+        <SignInFooter
+          label="Send code"
+          errorText={formState.errors.root?.message}
+          isBusy={formState.isSubmitting}
+          onPress={submitForm}
+          testID="send-code-button"
+        />
       }
     >
       <BrandHeader {...(isSessionExpired ? EXPIRED_SESSION_TEXT : WELCOME_TEXT)} />

@@ -12,8 +12,6 @@ import { LocalThumbnail } from './LocalThumbnail';
 import { PhotoPreview } from './PhotoPreview';
 import { PhotoSourcePicker } from './PhotoSourcePicker';
 
-export type { PickedPhoto };
-
 interface PhotoAttachmentFieldProps {
   label: string;
   hint?: string;

@@ -1,5 +1,4 @@
 // Each list selects the rows of one page from an index, and returns each item as JSON text.
-// LIMIT is a subquery because, with a plain parameter, PostgreSQL plans the statement on every call.
 import type { ModerationCounts, ModerationStand } from '@wayside/core';
 import { CLAIM_FIELDS } from '../claims';
 import {
